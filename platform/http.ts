@@ -1,3 +1,6 @@
+/** A longer body rejects: a device must not be able to fill the memory. */
+export const maxResponseBytes = 1024 * 1024;
+
 export interface HttpRequest {
   url: string;
   method: 'GET' | 'POST';
