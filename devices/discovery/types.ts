@@ -15,6 +15,8 @@ export interface ScanOptions {
   protocols: readonly Protocol[];
   /** Swept besides the phone's own subnet, for a routed camera VLAN. */
   extraRange?: AddressRange;
+  /** A computer's further interfaces, scanned along with the main one. */
+  otherNetworks?: readonly LocalNetwork[];
   /** Looks for this device alone, wherever it now is, and ends once it is found. */
   only?: Device;
   signal?: AbortSignal;
@@ -40,6 +42,8 @@ export type ScanNotice =
   | {kind: 'multicastRefused'}
   /** The subnet is larger than a /22, so only this part was swept. */
   | {kind: 'partlySwept'; range: AddressRange}
+  /** The window ended before every address was asked; a longer one finishes. */
+  | {kind: 'sweepUnfinished'; swept: number; total: number}
   | {kind: 'deviceLimit'};
 
 export interface ScanResult {
