@@ -31,4 +31,46 @@ export const es: Catalogue = {
   'forms.outOfRange': 'Introduzca un valor entre {min} y {max}.',
   'forms.required': 'Este campo es obligatorio.',
   'forms.tooLong': 'Use {max, number} caracteres como máximo.',
+  'settings.about.affiliation':
+    'Esta aplicación no está afiliada a ONVIF, Dahua, Hikvision, Xiongmai ni a ningún otro fabricante o titular de protocolos, ni cuenta con su respaldo. Los nombres pertenecen a sus titulares.',
+  'settings.about.credits':
+    'Los informes usan IBM Plex (© IBM Corp.), con la licencia SIL Open Font License 1.1. Los iconos son de Ant Design, con licencia MIT. Las traducciones las escribió un modelo de lenguaje.',
+  'settings.about.header': 'Acerca de',
+  'settings.about.version': 'Camera Survey {version} en {model}',
+  'settings.company.title': 'Datos de la empresa',
+  'settings.company.unset': 'Se imprimen en la cabecera de sus informes',
+  'settings.data.header': 'Sus datos',
+  'settings.data.kept':
+    'Los trabajos, las fotos, los datos de clientes y las contraseñas se quedan en este teléfono. No hay cuenta ni copia en un servidor, y no entran en las copias de seguridad. El PDF que comparta es la única copia: si pierde el teléfono o borra la aplicación, lo demás se pierde.',
+  'settings.data.network':
+    'Internet solo se usa para la prueba de velocidad, la consulta de la IP WAN, la comprobación de puertos y la consulta de garantía, cuando usted las inicia.',
+  'settings.display.header': 'Pantalla',
+  'settings.language': 'Idioma',
+  'settings.logins.confirm':
+    'Se le volverán a pedir. Los dispositivos conservan sus contraseñas.',
+  'settings.logins.count':
+    '{count, plural, =0 {No hay ninguna guardada.} one {Hay # guardada en el llavero del teléfono.} other {Hay # guardadas en el llavero del teléfono.}}',
+  'settings.logins.forget': 'Olvidar todas las contraseñas',
+  'settings.logins.header': 'Contraseñas de dispositivos',
+  'settings.logins.unreadable': 'No se pudo leer el llavero.',
+  'settings.services.detail': 'Prueba de velocidad y consulta de garantía',
+  'settings.services.intro':
+    'La aplicación no trae servidor propio. Solo contacta con estos cuando usted inicia una prueba o una consulta.',
+  'settings.services.notAddress':
+    'Introduzca una dirección web sin usuario ni parámetros, por ejemplo {example}.',
+  'settings.services.speedTest': 'Servidor de la prueba de velocidad',
+  'settings.services.speedTest.hint':
+    'La carpeta backend de un servidor LibreSpeed. También da su IP WAN y su proveedor.',
+  'settings.services.title': 'Servicios',
+  'settings.services.warranty': 'Servicio de garantía',
+  'settings.services.warranty.hint':
+    'Pida la dirección a su distribuidor. Solo recibe el número de serie.',
+  'settings.system': 'Sistema',
+  'settings.theme': 'Tema',
+  'settings.theme.dark': 'Oscuro',
+  'settings.theme.light': 'Claro',
+  'settings.title': 'Ajustes',
+  'settings.units': 'Unidades',
+  'settings.units.feet': 'Pies',
+  'settings.units.metres': 'Metros',
 };

@@ -31,4 +31,46 @@ export const tr: Catalogue = {
   'forms.outOfRange': '{min} ile {max} arasında bir değer girin.',
   'forms.required': 'Bu alan zorunludur.',
   'forms.tooLong': 'En fazla {max, number} karakter kullanın.',
+  'settings.about.affiliation':
+    'Bu uygulama ONVIF, Dahua, Hikvision, Xiongmai veya başka bir üretici ya da protokol sahibiyle bağlantılı değildir ve onlarca onaylanmamıştır. Adlar sahiplerine aittir.',
+  'settings.about.credits':
+    'Raporlarda SIL Open Font License 1.1 kapsamındaki IBM Plex (© IBM Corp.) kullanılır. Simgeler MIT lisanslı Ant Design’dandır. Çevirileri bir dil modeli yazmıştır.',
+  'settings.about.header': 'Hakkında',
+  'settings.about.version': 'Camera Survey {version}, {model}',
+  'settings.company.title': 'Firma bilgileri',
+  'settings.company.unset': 'Raporlarınızın başına yazılır',
+  'settings.data.header': 'Verileriniz',
+  'settings.data.kept':
+    'İşler, fotoğraflar, müşteri bilgileri ve cihaz parolaları bu telefonda kalır. Hesap ve sunucu kopyası yoktur, yedeklere de girmez. Paylaştığınız PDF tek kopyadır: telefon kaybolur veya uygulama silinirse gerisi gider.',
+  'settings.data.network':
+    'İnternet yalnızca hız testi, WAN IP sorgusu, port denetimi ve garanti sorgusu için, siz başlattığınızda kullanılır.',
+  'settings.display.header': 'Görünüm',
+  'settings.language': 'Dil',
+  'settings.logins.confirm':
+    'Her biri size yeniden sorulacak. Cihazların parolaları değişmez.',
+  'settings.logins.count':
+    '{count, plural, =0 {Kayıtlı parola yok.} other {Bu telefonun anahtarlığında # parola kayıtlı.}}',
+  'settings.logins.forget': 'Tüm parolaları unut',
+  'settings.logins.header': 'Cihaz parolaları',
+  'settings.logins.unreadable': 'Anahtarlık okunamadı.',
+  'settings.services.detail': 'Hız testi ve garanti sorgusu',
+  'settings.services.intro':
+    'Uygulamanın kendi sunucusu yoktur. Bu adreslere yalnızca siz bir test veya sorgu başlattığınızda bağlanır.',
+  'settings.services.notAddress':
+    'Kullanıcı bilgisi ve sorgu içermeyen bir web adresi girin, örneğin {example}.',
+  'settings.services.speedTest': 'Hız testi sunucusu',
+  'settings.services.speedTest.hint':
+    'Bir LibreSpeed sunucusunun backend klasörü. WAN IP adresinizi ve sağlayıcınızı da verir.',
+  'settings.services.title': 'Hizmet adresleri',
+  'settings.services.warranty': 'Garanti hizmeti',
+  'settings.services.warranty.hint':
+    'Adresi distribütörünüzden isteyin. Yalnızca seri numarası gönderilir.',
+  'settings.system': 'Sistem',
+  'settings.theme': 'Tema',
+  'settings.theme.dark': 'Koyu',
+  'settings.theme.light': 'Açık',
+  'settings.title': 'Ayarlar',
+  'settings.units': 'Birimler',
+  'settings.units.feet': 'Fit',
+  'settings.units.metres': 'Metre',
 };
