@@ -1,21 +1,8 @@
 import {createSocket} from 'node:dgram';
 import {once} from 'node:events';
 import {NetworkError} from '../../platform/networkError';
-import type {NetworkFault} from '../../platform/networkError';
 import type {Udp} from '../../platform/udp';
-
-const faults: Record<string, NetworkFault> = {
-  EADDRINUSE: 'addressInUse',
-  EACCES: 'denied',
-  EPERM: 'denied',
-  ENETUNREACH: 'unreachable',
-  EHOSTUNREACH: 'unreachable',
-};
-
-const translate = (error: unknown) => {
-  const {code = '', message} = error as NodeJS.ErrnoException;
-  return new NetworkError(faults[code] ?? 'other', message);
-};
+import {toNetworkError} from './nodeFault';
 
 /** Hundreds of devices may answer in the same instant. The system may grant less. */
 const recvBufferSize = 4 * 1024 * 1024;
@@ -36,9 +23,9 @@ export const nodeUdp: Udp = {
       }
     } catch (error) {
       socket.close();
-      throw translate(error);
+      throw toNetworkError(error as Error);
     }
-    socket.on('error', error => onError?.(translate(error)));
+    socket.on('error', error => onError?.(toNetworkError(error)));
     socket.on('message', (bytes, from) =>
       onDatagram({bytes, address: from.address, port: from.port}),
     );
@@ -50,7 +37,7 @@ export const nodeUdp: Udp = {
             throw new NetworkError('cancelled');
           }
           socket.send(bytes, toPort, address, error =>
-            error ? reject(translate(error)) : resolve(),
+            error ? reject(toNetworkError(error)) : resolve(),
           );
         }),
       close() {

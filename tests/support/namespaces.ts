@@ -6,10 +6,14 @@ import {execFileSync, spawn} from 'node:child_process';
 import type {ChildProcess} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import {mkdtempSync, rmSync} from 'node:fs';
+import {createRequire} from 'node:module';
 import {tmpdir} from 'node:os';
 import {basename, join} from 'node:path';
 
-const {buildForNode} = require('../../desktop/build');
+// Loaded from the project's root at run time, since benchmarks bundle this file.
+const {buildForNode} = createRequire(join(process.cwd(), 'package.json'))(
+  './desktop/build',
+);
 
 export interface Finished {
   status: number | null;

@@ -1,0 +1,114 @@
+/** ONVIF WS-Discovery: SOAP over UDP. */
+import {findAll, readXml, textOf} from '../../xml';
+import type {XmlElement} from '../../xml';
+import {kindIn, makerIn, statedMaker} from '../makers';
+import {addressField, macField, textField} from '../sighting';
+import type {Sighting} from '../sighting';
+import type {WireProtocol} from '../wireProtocol';
+import {macInEndpoint, macInIpv6Host} from './hiddenMac';
+import {onvifProbes} from './probes';
+import {readScopes} from './scopes';
+import {bestServiceAddress, readServiceAddresses} from './serviceAddresses';
+
+/** TP-Link and Xiongmai ship the template's text as their model. */
+const placeholderModel = /^(ipc-)?model$/i;
+const maxScopesLength = 8192;
+const maxMatches = 64;
+
+const readMatch = (match: XmlElement, sender: string): Sighting[] => {
+  const types = textOf(match, 'Types') ?? '';
+  const scopeList = textOf(match, 'Scopes')?.slice(0, maxScopesLength) ?? '';
+  const services = readServiceAddresses(textOf(match, 'XAddrs') ?? '');
+  // Printers, NAS boxes and Windows answer too, also with the type `Device`.
+  if (
+    !/onvif:\/\//i.test(scopeList) &&
+    !types.includes('NetworkVideo') &&
+    !services.some(({path}) => /\/onvif\//i.test(path))
+  ) {
+    return [];
+  }
+  const scopes = readScopes(scopeList);
+  const names = scopes('name');
+  const model = [...scopes('hardware'), ...scopes('model')].find(
+    value => !placeholderModel.test(value),
+  );
+  const endpoint = textField(textOf(match, 'Address'))
+    ?.toLowerCase()
+    .replace(/^(urn:)?(uuid:)?/, '');
+  const hosts = services.map(({host}) => host);
+  const statedMac =
+    macField(scopes('mac', 'macaddr', 'macaddress')[0]) ??
+    hosts.map(macInIpv6Host).find(Boolean);
+  const hidden = macInEndpoint(endpoint ?? '');
+  const service = bestServiceAddress(services, sender);
+  const addresses = [...new Set(hosts.filter(addressField))].sort();
+  const isRecorder = [
+    model,
+    ...names,
+    ...scopes('type'),
+    textOf(match, 'Extension'),
+  ].some(text => kindIn(text) === 'recorder');
+  return [
+    {
+      protocol: 'onvif',
+      ip: sender,
+      mac: statedMac ?? hidden.mac,
+      macInferred: !statedMac && hidden.mac ? true : undefined,
+      maker:
+        statedMaker(scopes('manufacturer', 'mfr')[0]) ??
+        names.map(makerIn).find(Boolean),
+      likelyMaker: makerIn(model) ?? hidden.maker,
+      model,
+      name: scopes('label', 'name')[0],
+      serial: scopes('serialnumber', 'serial')[0],
+      firmware: scopes('version')[0],
+      kind:
+        isRecorder || types.includes('NetworkVideoStorage')
+          ? 'recorder'
+          : (kindIn(model) ?? 'camera'),
+      onvifPort: service?.port,
+      onvifPath: service?.path,
+      onvifTls: service?.tls,
+      onvifEndpoint: endpoint || undefined,
+      advertisedHost: hosts.includes(sender)
+        ? undefined
+        : textField(service?.host),
+      addresses:
+        addresses.length > 1 && addresses.includes(sender)
+          ? addresses
+          : undefined,
+    },
+  ];
+};
+
+const {transmitter, device, transmitterAsUsual, untyped} = onvifProbes;
+
+export const onvif: WireProtocol = {
+  port: 3702,
+  group: '239.255.255.250',
+  answersToGroup: false,
+  round: [
+    transmitter,
+    device,
+    transmitterAsUsual,
+    untyped,
+    {...transmitter, broadcast: true},
+  ],
+  unicast: [transmitter, device, transmitterAsUsual],
+  recognise(_, text) {
+    // Devices reuse and copy message ids, so only the body tells replies apart.
+    const body = text.slice(Math.max(0, text.indexOf('Body')));
+    if (!body.includes('ProbeMatch') && !body.includes('Hello')) {
+      return undefined;
+    }
+    return {
+      gist: body,
+      parse(sender) {
+        const root = readXml(text);
+        return [...findAll(root, 'ProbeMatch'), ...findAll(root, 'Hello')]
+          .slice(0, maxMatches)
+          .flatMap(match => readMatch(match, sender));
+      },
+    };
+  },
+};

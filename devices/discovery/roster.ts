@@ -1,0 +1,140 @@
+import type {Device, DeviceDetails} from '../../domain/device';
+import {ipToNumber} from '../../domain/ipv4';
+import {limits} from '../../domain/limits';
+import {identityOf, joinGroups, statedMac} from './grouping';
+import type {Group} from './grouping';
+import {byRank, contestedRows, rankOf, rowOf} from './row';
+import type {Heard} from './row';
+import {noAddress} from './sighting';
+import type {Sighting} from './sighting';
+
+const maxSightings = 4 * limits.devicesPerScan;
+/** Stops one device whose reply keeps changing from filling the roster. */
+const maxVariants = 12;
+
+/** The sightings that share a MAC, or one identity that has none. */
+interface Family {
+  variants: Map<string, Heard[]>;
+  groups: Group<Heard>[];
+}
+
+interface Address {
+  ip: string;
+  order: number;
+  groups: Set<Group<Heard>>;
+  rows: Device[];
+  details?: DeviceDetails;
+}
+
+/** Once any reply states the MAC, all who carry it are one device. */
+const groupsOf = ({variants}: Family): Group<Heard>[] => {
+  const all = [...variants.values()].flat();
+  const mac = all.find(statedMac)?.mac;
+  return (mac ? [[mac, all] as const] : [...variants]).map(
+    ([key, members]) => ({key, members: [...members].sort(byRank)}),
+  );
+};
+
+const rowsAt = ({ip, groups, details}: Address) => {
+  // Devices that are waiting for an address share 0.0.0.0 and nothing else.
+  const devices = ip === noAddress ? [...groups] : joinGroups([...groups]);
+  devices.sort((a, b) => (a.key < b.key ? -1 : 1));
+  // An answer from a contested IP could be either device's, so it is left out.
+  return devices.length > 1 && ip !== noAddress
+    ? contestedRows(devices)
+    : devices.map(group => rowOf(group, details));
+};
+
+/**
+ * Turns sightings into rows. The rows depend on what was heard and not on its
+ * order, and only those at addresses with news are built again.
+ */
+export class Roster {
+  /** A device was left out for want of room. */
+  overflowed = false;
+
+  private readonly families = new Map<string, Family>();
+  private readonly addresses = new Map<string, Address>();
+  private readonly changedFamilies = new Set<Family>();
+  private readonly changedAddresses = new Set<Address>();
+  private sightings = 0;
+  private rows: Device[] = [];
+
+  /** True if it is news. */
+  add(sighting: Sighting, atMs: number) {
+    const identity = identityOf(sighting);
+    const name = sighting.mac ?? identity;
+    const family = this.families.get(name) ?? {variants: new Map(), groups: []};
+    const variants: Heard[] = family.variants.get(identity) ?? [];
+    const rank = rankOf(sighting);
+    if (
+      variants.length >= maxVariants ||
+      variants.some(variant => variant.rank === rank) ||
+      (this.overflowed && variants.length === 0)
+    ) {
+      return false;
+    }
+    if (++this.sightings > maxSightings) {
+      this.overflowed = true;
+      return false;
+    }
+    family.variants.set(identity, [...variants, {...sighting, atMs, rank}]);
+    this.families.set(name, family);
+    this.changedFamilies.add(family);
+    return true;
+  }
+
+  /** Adds what the device at `ip` said when asked directly. */
+  addDetails(ip: string, details: DeviceDetails) {
+    this.touch(ip).details = details;
+  }
+
+  /** In numeric IP order. The list, and each row, is the same object until it changes. */
+  list(): Device[] {
+    for (const family of this.changedFamilies) {
+      const groupsBeside = (group: Group) =>
+        this.touch(group.members[0].ip).groups;
+      family.groups.forEach(group => groupsBeside(group).delete(group));
+      family.groups = groupsOf(family);
+      family.groups.forEach(group => groupsBeside(group).add(group));
+    }
+    this.changedFamilies.clear();
+    if (this.changedAddresses.size > 0) {
+      this.changedAddresses.forEach(address => {
+        address.rows = rowsAt(address);
+      });
+      this.changedAddresses.clear();
+      this.rows = this.withinLimit(
+        [...this.addresses.values()]
+          .sort((a, b) => a.order - b.order)
+          .flatMap(({rows}) => rows),
+      );
+    }
+    return this.rows;
+  }
+
+  private touch(ip: string) {
+    const address: Address = this.addresses.get(ip) ?? {
+      ip,
+      order: ipToNumber(ip) ?? 0,
+      groups: new Set(),
+      rows: [],
+    };
+    this.addresses.set(ip, address);
+    this.changedAddresses.add(address);
+    return address;
+  }
+
+  private withinLimit(rows: Device[]) {
+    if (rows.length <= limits.devicesPerScan) {
+      return rows;
+    }
+    this.overflowed = true;
+    const late = new Set(
+      [...rows]
+        .sort((a, b) => a.firstSeenMs - b.firstSeenMs)
+        .slice(limits.devicesPerScan),
+    );
+    return rows.filter(row => !late.has(row));
+  }
+}

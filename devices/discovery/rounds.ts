@@ -1,0 +1,112 @@
+/** Probes to the whole network, by multicast and broadcast. */
+import type {Protocol} from '../../domain/device';
+import {broadcastAddress} from '../../domain/ipv4';
+import {sleep} from '../../platform/clock';
+import type {LocalNetwork} from '../../platform/wifi';
+import type {ScanContext} from './scanContext';
+import {Tally} from './scanSockets';
+import type {ScanNotice} from './types';
+import {wireProtocols} from './wireProtocols';
+
+/** A round is spread over this long, so that one burst of noise cannot take it all. */
+const roundMs = 240;
+const maxRestMs = 1500;
+/** However busy the network, the next probe leaves within this. */
+const maxWaitMs = 1000;
+
+const openChannel = async (
+  {sockets, tallies}: ScanContext,
+  protocol: Protocol,
+  network: LocalNetwork,
+) => {
+  const {port, group, answersToGroup} = wireProtocols[protocol];
+  const localAddress = network.address;
+  const joined = await sockets.open({port, group, localAddress});
+  // ONVIF's joined socket only hears Hello: on a port that it may share with
+  // another program, a reply meant for us could go to that program.
+  const socket =
+    (answersToGroup && joined) ||
+    (await sockets.open({port: 0, localAddress}, tallies[protocol]));
+  const portBusy = answersToGroup && !joined && socket !== undefined;
+  return {protocol, network, socket, portBusy};
+};
+
+/** The first probe of every protocol, then the second of each, and so on. */
+const interleave = (protocols: readonly Protocol[]) =>
+  protocols
+    .flatMap(protocol =>
+      wireProtocols[protocol].round.map((probe, turn) => ({
+        protocol,
+        probe,
+        turn,
+      })),
+    )
+    .sort((a, b) => a.turn - b.turn);
+
+/** Sends rounds until the scan ends, then says what got in the way. */
+export const probeInRounds = async (
+  context: ScanContext,
+): Promise<ScanNotice[]> => {
+  const {protocols, networks, pace, sockets, signal, tallies} = context;
+  const channels = await Promise.all(
+    networks.flatMap(network =>
+      protocols.map(protocol => openChannel(context, protocol, network)),
+    ),
+  );
+  const round = interleave(protocols);
+  const toEveryone = new Tally();
+  const isOver = () => signal.aborted || pace.elapsedMs() > context.lastProbeMs;
+
+  const send = ({protocol, probe}: (typeof round)[number]) => {
+    const {group, port} = wireProtocols[protocol];
+    for (const {socket, network, ...channel} of channels) {
+      // The subnet's own broadcast needs no default route and picks the
+      // interface; only the general one reaches devices on another subnet.
+      const broadcast =
+        pace.rounds % 2 === 0
+          ? broadcastAddress(network.address, network.mask)
+          : '255.255.255.255';
+      if (socket && channel.protocol === protocol) {
+        sockets.send(
+          socket,
+          probe.bytes(),
+          {
+            address: probe.broadcast ? broadcast : group,
+            port: probe.port ?? port,
+          },
+          toEveryone,
+          tallies[protocol],
+        );
+      }
+    }
+  };
+
+  const waitForTurn = async () => {
+    const deadline = pace.elapsedMs() + maxWaitMs;
+    await sleep(roundMs / round.length, signal);
+    while (pace.backlogMs() > 0 && pace.elapsedMs() < deadline && !isOver()) {
+      await sleep(Math.ceil(Math.min(pace.backlogMs(), 100)), signal);
+    }
+  };
+
+  while (!isOver()) {
+    for (const step of round) {
+      if (!isOver()) {
+        send(step);
+        await waitForTurn();
+      }
+    }
+    pace.rounds++;
+    // Rounds thin out while they add nothing, but never stop: the device that
+    // is still missing is the one behind the worst loss.
+    await sleep(Math.min(pace.quietMs() / 3, maxRestMs), signal);
+  }
+
+  const busy = protocols.filter(protocol =>
+    channels.some(channel => channel.protocol === protocol && channel.portBusy),
+  );
+  return [
+    ...busy.map(protocol => ({kind: 'portBusy', protocol}) as const),
+    ...(toEveryone.isDead ? [{kind: 'multicastRefused'} as const] : []),
+  ];
+};

@@ -1,0 +1,89 @@
+/** The SADP-style protocol of Hikvision and others: bare XML over UDP. */
+import {utf8fromString} from '@exodus/bytes/utf8.js';
+import {v4 as uuid} from 'uuid';
+import {readXml} from '../xml';
+import {kindIn} from './makers';
+import {
+  addressField,
+  flagField,
+  macField,
+  portField,
+  textField,
+  wholeField,
+} from './sighting';
+import type {Sighting} from './sighting';
+import type {Probe, WireProtocol} from './wireProtocol';
+
+const probe = (type: string): Probe => ({
+  bytes: () =>
+    utf8fromString(
+      '<?xml version="1.0" encoding="utf-8"?>' +
+        `<Probe><Uuid>${uuid().toUpperCase()}</Uuid><Types>${type}</Types></Probe>`,
+    ),
+});
+
+const kindByChannels = (analog?: number, digital?: number) => {
+  if (analog === undefined && digital === undefined) {
+    return undefined;
+  }
+  const channels = (analog ?? 0) + (digital ?? 0);
+  // A thermal camera has two channels; the smallest recorder has four.
+  return channels === 0 ? 'other' : channels < 4 ? 'camera' : 'recorder';
+};
+
+const parse = (xml: string, sender: string): Sighting[] => {
+  const root = readXml(xml);
+  if (root?.name !== 'ProbeMatch' && root?.name !== 'Hello') {
+    return [];
+  }
+  const fields = new Map(root.children.map(({name, text}) => [name, text]));
+  const model = textField(fields.get('DeviceDescription'));
+  const mac = macField(fields.get('MAC'));
+  // The group also carries answers to other programs' commands.
+  if (!fields.has('IPv4Address') && (fields.has('Result') || !mac)) {
+    return [];
+  }
+  return [
+    {
+      protocol: 'sadp',
+      ip: addressField(fields.get('IPv4Address')) ?? sender,
+      mac,
+      // Other makers who borrow the format put text in place of the type code.
+      likelyMaker: wholeField(fields.get('DeviceType'))
+        ? 'Hikvision'
+        : undefined,
+      model,
+      serial: textField(fields.get('DeviceSN')),
+      firmware: textField(fields.get('SoftwareVersion')),
+      kind:
+        kindIn(model) ??
+        kindByChannels(
+          wholeField(fields.get('AnalogChannelNum')),
+          wholeField(fields.get('DigitalChannelNum')),
+        ),
+      mask: addressField(fields.get('IPv4SubnetMask')),
+      gateway: addressField(fields.get('IPv4Gateway')),
+      dhcp: flagField(fields.get('DHCP')),
+      activated: flagField(fields.get('Activated')),
+      httpPort: portField(fields.get('HttpPort')),
+      tcpPort: portField(fields.get('CommandPort')),
+    },
+  ];
+};
+
+const inquiry = probe('inquiry');
+
+export const sadp: WireProtocol = {
+  port: 37020,
+  group: '239.255.255.250',
+  answersToGroup: true,
+  round: [inquiry, {...inquiry, broadcast: true}, probe('inquiry_v32')],
+  unicast: [inquiry],
+  recognise: (_, text) =>
+    /<(ProbeMatch|Hello)[\s>]/.test(text) && !text.includes('Envelope')
+      ? {
+          gist: text.replace(/<Uuid>[^<]*/, ''),
+          parse: sender => parse(text, sender),
+        }
+      : undefined,
+};
