@@ -1,0 +1,56 @@
+import type {FC, PropsWithChildren} from 'react';
+import {Pressable} from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type {SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {useTranslate} from '../helpers/locale';
+import {space, themedStyles} from '../helpers/theme';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {ListRow} from './ListRow';
+import type {ListRowProps} from './ListRow';
+import {common} from './messages';
+
+/** A row with a red Delete behind it, which a screen reader gets as an action. */
+export const SwipeRow: FC<
+  PropsWithChildren<ListRowProps & {onDelete(): void}>
+> = ({onDelete, ...row}) => {
+  const styles = useLook();
+  const label = useTranslate()(common.delete);
+  const action = (
+    _progress: unknown,
+    _shift: unknown,
+    swipeable: SwipeableMethods,
+  ) => (
+    <Pressable
+      aria-hidden
+      style={styles.action}
+      onPress={() => {
+        swipeable.close();
+        onDelete();
+      }}>
+      <Icon name="delete" colour="onDestructive" />
+      <AppText kind="tag" colour="onDestructive">
+        {label}
+      </AppText>
+    </Pressable>
+  );
+  return (
+    <Swipeable overshootRight={false} renderRightActions={action}>
+      <ListRow
+        {...row}
+        accessibilityActions={[{name: 'delete', label}]}
+        onAccessibilityAction={onDelete}
+      />
+    </Swipeable>
+  );
+};
+
+const useLook = themedStyles(colours => ({
+  action: {
+    width: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    backgroundColor: colours.destructive,
+  },
+}));

@@ -1,0 +1,85 @@
+import {lightFormat} from 'date-fns/lightFormat';
+import {useCallback} from 'react';
+import {createIntl, createIntlCache, useIntl} from 'react-intl';
+import type {IntlShape} from 'react-intl';
+import {isRightToLeft, languageOfLocale, leftToRight} from '../domain/language';
+import type {Language} from '../domain/language';
+import {ar} from '../i18n/ar';
+import {en} from '../i18n/en';
+import {es} from '../i18n/es';
+import {ru} from '../i18n/ru';
+import {tr} from '../i18n/tr';
+import type {Message} from './messages';
+
+/** Functions, so that a phone loads only the language in use. */
+const catalogues: Record<Language, () => Record<string, string>> = {
+  en: () => en,
+  tr: () => tr,
+  ru: () => ru,
+  ar: () => ar,
+  es: () => es,
+};
+
+const cache = createIntlCache();
+const intls: Partial<Record<Language, IntlShape>> = {};
+
+/** Digits are Latin in every language, as they are on the equipment. */
+export const intlFor = (language: Language) =>
+  (intls[language] ??= createIntl(
+    {
+      locale: language === 'ar' ? 'ar-u-nu-latn' : language,
+      messages: catalogues[language](),
+    },
+    cache,
+  ));
+
+export const useLanguage = () => languageOfLocale(useIntl().locale);
+
+export const useRightToLeft = () => isRightToLeft(useLanguage());
+
+export type Translate = (
+  message: Message,
+  values?: Record<string, string | number>,
+) => string;
+
+/** In Arabic each text value is isolated, so an address or a name keeps its own order. */
+export const useTranslate = (): Translate => {
+  const intl = useIntl();
+  const rightToLeft = useRightToLeft();
+  return useCallback(
+    (message, values) =>
+      intl.formatMessage(
+        message,
+        values && rightToLeft
+          ? Object.fromEntries(
+              Object.entries(values).map(([name, value]) => [
+                name,
+                typeof value === 'string' ? `\u2068${value}\u2069` : value,
+              ]),
+            )
+          : values,
+      ),
+    [intl, rightToLeft],
+  );
+};
+
+/** `quantity(22.63, 'Mbps', 1)` gives "22.6 Mbps", left to right in any language. */
+export const useQuantity = () => {
+  const intl = useIntl();
+  return useCallback(
+    (value: number, unit: string, decimals = 0) => {
+      const number = intl.formatNumber(value, {
+        minimumFractionDigits: decimals,
+        maximumFractionDigits: decimals,
+      });
+      return leftToRight(unit ? `${number}\u00a0${unit}` : number);
+    },
+    [intl],
+  );
+};
+
+export const shownDay = (moment: string) =>
+  lightFormat(new Date(moment), 'yyyy-MM-dd');
+
+export const shownMoment = (moment: string) =>
+  leftToRight(lightFormat(new Date(moment), 'yyyy-MM-dd HH:mm'));
