@@ -2,5 +2,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The navigation mock still calls `connect`, which remx 4 warns about.
+jest.mock('remx', () => {
+  const remx = jest.requireActual('remx');
+  return {...remx, connect: () => remx.observer};
+});
 require('react-native-reanimated').setUpTests();
 require('react-native-navigation/Mock').mockNativeComponents();
