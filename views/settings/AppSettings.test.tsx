@@ -1,0 +1,50 @@
+import {createPhoneState} from '../../stand-ins/phone';
+import {dontSee, launch, press, see, tab, type} from '../../tests/support/app';
+
+test('the app follows the phone’s language until another is chosen', async () => {
+  await launch({locale: 'tr-TR'});
+  await tab('settings');
+  see('Dil');
+  await press('Dil: العربية');
+  see('اللغة');
+  see('المشاريع');
+  await press('اللغة: English');
+  see('Language');
+});
+
+test('a phone language that the app lacks gives English', async () => {
+  await launch({locale: 'de-DE'});
+  see('Jobs');
+});
+
+test('a service address is checked, tidied, and not lost without a question', async () => {
+  const {store} = await launch();
+  await tab('settings');
+  await press('Service addresses');
+  await type('Speed test server', 'ftp://example.com');
+  await press('Save');
+  see(/Enter a web address/);
+
+  await press('Cancel');
+  see('Discard your changes?');
+  await press('Keep editing');
+
+  await type('Speed test server', ' Speed.Example.com:٨٠٨٠/backend/ ');
+  await press('Save');
+  see('Display');
+  expect(store.getState().settings.speedTestAddress).toBe(
+    'https://speed.example.com:8080/backend',
+  );
+});
+
+test('saved device passwords can be forgotten', async () => {
+  const phone = createPhoneState();
+  phone.keychain.set('44:47:cc:00:00:31', {username: 'admin', password: 'x'});
+  await launch({phone});
+  await tab('settings');
+  see(/1 is saved/);
+  await press('Forget all passwords');
+  await press('Forget all passwords');
+  expect(phone.keychain.size).toBe(0);
+  dontSee('Forget all passwords');
+});
