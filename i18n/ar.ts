@@ -73,4 +73,12 @@ export const ar: Catalogue = {
   'settings.units': 'الوحدات',
   'settings.units.feet': 'قدم',
   'settings.units.metres': 'متر',
+  'tools.PortChecker': 'فحص المنافذ',
+  'tools.PortChecker.detail': 'اعرف المنافذ المفتوحة في موقع أو جهاز',
+  'tools.StorageCalculator': 'حاسبة التخزين',
+  'tools.StorageCalculator.detail':
+    'سعة القرص لعدد من الأيام، أو عدد الأيام لقرص',
+  'tools.WarrantyLookup': 'الضمان',
+  'tools.WarrantyLookup.detail': 'استعلم برقم تسلسلي مكتوب أو ممسوح',
+  'tools.title': 'الأدوات',
 };

@@ -71,6 +71,14 @@ export const en = {
   'settings.units': 'Units',
   'settings.units.feet': 'Feet',
   'settings.units.metres': 'Metres',
+  'tools.PortChecker': 'Port checker',
+  'tools.PortChecker.detail': 'See which ports of a site or device are open',
+  'tools.StorageCalculator': 'Storage calculator',
+  'tools.StorageCalculator.detail':
+    'The disk for so many days, or the days on a disk',
+  'tools.WarrantyLookup': 'Warranty',
+  'tools.WarrantyLookup.detail': 'Look up a serial number, typed or scanned',
+  'tools.title': 'Tools',
 };
 
 export type Catalogue = Record<keyof typeof en, string>;

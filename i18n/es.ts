@@ -73,4 +73,14 @@ export const es: Catalogue = {
   'settings.units': 'Unidades',
   'settings.units.feet': 'Pies',
   'settings.units.metres': 'Metros',
+  'tools.PortChecker': 'Comprobador de puertos',
+  'tools.PortChecker.detail':
+    'Vea qué puertos de un sitio o dispositivo están abiertos',
+  'tools.StorageCalculator': 'Calculadora de almacenamiento',
+  'tools.StorageCalculator.detail':
+    'El disco para unos días, o los días para un disco',
+  'tools.WarrantyLookup': 'Garantía',
+  'tools.WarrantyLookup.detail':
+    'Consulte un número de serie, escrito o escaneado',
+  'tools.title': 'Herramientas',
 };

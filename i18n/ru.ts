@@ -73,4 +73,12 @@ export const ru: Catalogue = {
   'settings.units': 'Единицы',
   'settings.units.feet': 'Футы',
   'settings.units.metres': 'Метры',
+  'tools.PortChecker': 'Проверка портов',
+  'tools.PortChecker.detail': 'Какие порты объекта или устройства открыты',
+  'tools.StorageCalculator': 'Расчёт архива',
+  'tools.StorageCalculator.detail': 'Диск для нужного срока или срок для диска',
+  'tools.WarrantyLookup': 'Гарантия',
+  'tools.WarrantyLookup.detail':
+    'Проверка по серийному номеру: введите или отсканируйте',
+  'tools.title': 'Инструменты',
 };

@@ -73,4 +73,13 @@ export const tr: Catalogue = {
   'settings.units': 'Birimler',
   'settings.units.feet': 'Fit',
   'settings.units.metres': 'Metre',
+  'tools.PortChecker': 'Port kontrolü',
+  'tools.PortChecker.detail': 'Bir sahanın veya cihazın açık portlarını görün',
+  'tools.StorageCalculator': 'Depolama hesabı',
+  'tools.StorageCalculator.detail':
+    'Gün sayısına göre disk veya diske göre gün sayısı',
+  'tools.WarrantyLookup': 'Garanti',
+  'tools.WarrantyLookup.detail':
+    'Yazılan veya taranan seri numarasını sorgulayın',
+  'tools.title': 'Araçlar',
 };
