@@ -19,4 +19,6 @@ module.exports = {
     // Must stay last.
     'react-native-worklets/plugin',
   ],
+  // Metro handles `import()` itself; Jest does not.
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

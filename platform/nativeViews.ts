@@ -9,7 +9,7 @@ export interface ScannedCode {
   productBarcode: boolean;
 }
 
-interface ViewfinderProps {
+export interface ViewfinderProps {
   active: boolean;
   torch: boolean;
   onProblem(problem: CameraProblem): void;

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">CameraSurvey</string>
+    <string name="app_name" translatable="false">Camera Survey</string>
 </resources>

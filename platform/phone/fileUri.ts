@@ -1,0 +1,2 @@
+export const fileUri = (path: string) =>
+  `file://${path.split('/').map(encodeURIComponent).join('/')}`;
