@@ -1,0 +1,50 @@
+import type {Device, DeviceDetails} from '../../domain/device';
+import {noAddress} from '../discovery/sighting';
+import {ipOrder} from './reach';
+
+/** Fills what the row lacks. A MAC that the device states replaces an inferred one. */
+export const withDetails = (
+  device: Device,
+  details: DeviceDetails,
+): Device => ({
+  ...device,
+  maker: device.maker ?? details.maker,
+  model: device.model ?? details.model,
+  serial: device.serial ?? details.serial,
+  firmware: device.firmware ?? details.firmware,
+  httpPort: device.httpPort ?? details.httpPort,
+  ...(details.mac &&
+    (!device.mac || device.macInferred) && {
+      mac: details.mac,
+      macInferred: undefined,
+    }),
+});
+
+const duplicateAmong = (row: Device, rows: Device[]): Device['duplicateIp'] => {
+  const others = rows.filter(other => other !== row && other.ip === row.ip);
+  if (others.length === 0 || row.ip === noAddress) {
+    return undefined;
+  }
+  return row.mac && others.some(({mac}) => mac) ? 'certain' : 'probable';
+};
+
+/**
+ * Puts `device` in place of the row with its key, or adds it. Duplicates are
+ * judged again at the address that it left and at the one that it took.
+ */
+export const withRow = (rows: Device[], device: Device): Device[] => {
+  const left = rows.find(({key}) => key === device.key)?.ip;
+  const all = [...rows.filter(({key}) => key !== device.key), device];
+  const judged = (row: Device) => ({
+    ...row,
+    duplicateIp:
+      duplicateAmong(row, all) ??
+      // A rescan may have heard a rival that the list lacks.
+      (row === device && row.ip === left ? row.duplicateIp : undefined),
+  });
+  return all
+    .map(row => (row.ip === left || row.ip === device.ip ? judged(row) : row))
+    .map(row => ({row, order: ipOrder(row.ip)}))
+    .sort((a, b) => a.order - b.order || (a.row.key < b.row.key ? -1 : 1))
+    .map(({row}) => row);
+};
