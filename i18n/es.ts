@@ -2,6 +2,15 @@
 import type {Catalogue} from './en';
 
 export const es: Catalogue = {
+  'ads.banner': 'Anuncio · Camera Survey es gratis.',
+  'ads.choose.text': 'Elija qué recibe a cambio.',
+  'ads.choose.title': 'Vea un vídeo corto',
+  'ads.failed.text':
+    'No ha obtenido nada. Puede volver a intentarlo cuando quiera.',
+  'ads.failed.title': 'El vídeo no terminó',
+  'ads.hide': 'Ocultar',
+  'ads.reward.adFree': '{minutes} minutos sin anuncios',
+  'ads.reward.cleanExport': 'Un PDF sin marca de agua',
   'app.back': 'Atrás',
   'app.crash.text': 'Todo lo que guardó sigue en el teléfono.',
   'app.crash.title': 'Esta pantalla ha fallado',
@@ -31,12 +40,86 @@ export const es: Catalogue = {
   'forms.outOfRange': 'Introduzca un valor entre {min} y {max}.',
   'forms.required': 'Este campo es obligatorio.',
   'forms.tooLong': 'Use {max, number} caracteres como máximo.',
+  'houseClip.left': 'Su recompensa llega en {seconds} s',
+  'houseClip.slide.file-protect': 'Salga de la obra con el acta firmada.',
+  'houseClip.slide.qrcode':
+    'Escanee cada etiqueta y aparece el punto siguiente.',
+  'houseClip.slide.wifi':
+    'Un solo escaneo encuentra cámaras de cualquier marca.',
+  'houseClip.title': 'Anuncio',
+  'issuedRecord.by.save': 'Guardar',
+  'issuedRecord.by.share': 'Compartir',
+  'issuedRecord.exporting': 'Preparando la copia',
+  'issuedRecord.remove': 'Quitarla',
+  'issuedRecord.shared': 'Última exportación: {time}.',
+  'issuedRecord.useCredit': 'Sin marca de agua (quedan {count})',
+  'issuedRecord.watermarked': 'Las copias llevan marca de agua.',
+  'reportPreview.confirm.paper':
+    'Quien no haya firmado aquí tendrá una línea para firmar en papel.',
+  'reportPreview.confirm.text':
+    'Recibe su identificador y su huella, y ya no puede cambiarse. Un cambio posterior crea una nueva revisión.',
+  'reportPreview.confirm.title': '¿Emitir este documento?',
+  'reportPreview.drawing': 'Componiendo las páginas',
+  'reportPreview.issue': 'Emitir',
+  'reportPreview.issuing': 'Emitiendo',
+  'reportPreview.title': 'Borrador',
+  'reportPreview.unreadable': 'No se pudieron mostrar las páginas.',
+  'reports.fault.kept':
+    'El PDF guardado falta o está dañado. Emita una nueva revisión.',
+  'reports.fault.logo':
+    'Su logotipo falta o está dañado. Elíjalo de nuevo en los datos de la empresa.',
+  'reports.fault.other':
+    'No se pudo crear el PDF. Libere espacio en el teléfono y vuelva a intentarlo.',
+  'reports.fault.otherLayout':
+    'Una versión anterior de la aplicación compuso este documento, así que solo puede exportarse tal cual.',
+  'reports.fault.overLimit':
+    'Este trabajo supera el límite de puntos, de fotos o de longitud de una nota.',
+  'reports.fault.photo':
+    'Una foto de «{position}» falta o está dañada. Quítela de ese punto o no incluya fotos.',
+  'reports.fault.signed':
+    'El documento ya no es el que se firmó. Vuelva atrás y abra de nuevo la vista previa.',
+  'reports.gap.company':
+    'Falta el nombre de su empresa, así que el documento no lleva membrete.',
+  'reports.gap.company.fix': 'Introducir los datos de la empresa',
+  'reports.gap.open':
+    '{count, plural, one {# punto aún no tiene dispositivo.} other {# puntos aún no tienen dispositivo.}}',
+  'reports.gap.outcome': 'No se ha elegido un resultado en la entrega.',
+  'reports.issued.header': 'Emitidos',
+  'reports.issued.neverShared': 'Nunca compartido',
+  'reports.issued.replaced': 'Sustituido',
+  'reports.issued.signed': 'Firmado',
+  'reports.language': 'Idioma del informe',
+  'reports.photos': 'Incluir fotos',
+  'reports.preparing': 'Preparando el documento',
+  'reports.preview': 'Vista previa',
+  'reports.replaces': 'Será una nueva revisión que sustituye a {id}.',
+  'reports.signed.clear': 'Borrar las firmas',
+  'reports.signed.cleared':
+    'El trabajo cambió después de firmarse, así que se borraron las firmas. Pídalas de nuevo.',
+  'reports.signed.otherOptions':
+    'Las firmas se dieron con otras opciones y no cubren este documento.',
+  'reports.signed.restore': 'Usar las opciones firmadas',
+  'reports.signer': 'Nombre del firmante',
+  'reports.signer.hint': 'Quién firma por el cliente.',
+  'reports.size': 'Tamaño previsto: {size}',
+  'reports.smallPhotos': 'Fotos más pequeñas',
+  'reports.smallPhotos.hint':
+    'Muchos servidores de correo rechazan archivos de más de {size}.',
+  'reports.title': 'Informes',
+  'reports.type': 'Documento',
+  'reports.type.acceptance': 'Acta de recepción',
+  'reports.type.survey': 'Informe de estudio',
   'settings.about.affiliation':
     'Esta aplicación no está afiliada a ONVIF, Dahua, Hikvision, Xiongmai ni a ningún otro fabricante o titular de protocolos, ni cuenta con su respaldo. Los nombres pertenecen a sus titulares.',
   'settings.about.credits':
     'Los informes usan IBM Plex (© IBM Corp.), con la licencia SIL Open Font License 1.1. Los iconos son de Ant Design, con licencia MIT. Las traducciones las escribió un modelo de lenguaje.',
   'settings.about.header': 'Acerca de',
   'settings.about.version': 'Camera Survey {version} en {model}',
+  'settings.ads.credits': 'PDF sin marca de agua',
+  'settings.ads.header': 'Anuncios',
+  'settings.ads.minutes': '{minutes} min',
+  'settings.ads.timeLeft': 'Tiempo restante sin anuncios',
+  'settings.ads.watch': 'Ver un vídeo',
   'settings.company.title': 'Datos de la empresa',
   'settings.company.unset': 'Se imprimen en la cabecera de sus informes',
   'settings.data.header': 'Sus datos',
@@ -73,6 +156,20 @@ export const es: Catalogue = {
   'settings.units': 'Unidades',
   'settings.units.feet': 'Pies',
   'settings.units.metres': 'Metros',
+  'signature.clear': 'Empezar de nuevo',
+  'signature.method': 'Firma',
+  'signature.method.absent': 'Ausente',
+  'signature.method.declined': 'Se niega',
+  'signature.method.paper': 'En papel',
+  'signature.method.screen': 'En pantalla',
+  'signature.name': 'Nombre',
+  'signature.pad': 'Firme aquí',
+  'signature.pad.empty': 'Dibuje la firma en el recuadro o elija otra forma.',
+  'signature.pad.hint':
+    'Firma el documento que acaba de leer. Cualquier cambio en él borra su firma.',
+  'signature.party.customer': 'Cliente',
+  'signature.party.technician': 'Técnico',
+  'signature.unsigned': 'Firmar',
   'tools.PortChecker': 'Comprobador de puertos',
   'tools.PortChecker.detail':
     'Vea qué puertos de un sitio o dispositivo están abiertos',

@@ -2,6 +2,15 @@
 import type {Catalogue} from './en';
 
 export const tr: Catalogue = {
+  'ads.banner': 'Reklam · Camera Survey ücretsizdir.',
+  'ads.choose.text': 'Karşılığında ne alacağınızı seçin.',
+  'ads.choose.title': 'Kısa bir video izleyin',
+  'ads.failed.text':
+    'Ödül kazanılmadı. İstediğiniz zaman yeniden deneyebilirsiniz.',
+  'ads.failed.title': 'Video tamamlanmadı',
+  'ads.hide': 'Gizle',
+  'ads.reward.adFree': '{minutes} dakika reklamsız kullanım',
+  'ads.reward.cleanExport': 'Filigransız bir PDF',
   'app.back': 'Geri',
   'app.crash.text': 'Kaydettiğiniz her şey telefonda duruyor.',
   'app.crash.title': 'Bu ekranda bir hata oluştu',
@@ -31,12 +40,84 @@ export const tr: Catalogue = {
   'forms.outOfRange': '{min} ile {max} arasında bir değer girin.',
   'forms.required': 'Bu alan zorunludur.',
   'forms.tooLong': 'En fazla {max, number} karakter kullanın.',
+  'houseClip.left': 'Ödülünüze {seconds} sn kaldı',
+  'houseClip.slide.file-protect': 'Sahadan imzalı bir tutanakla ayrılın.',
+  'houseClip.slide.qrcode':
+    'Etiketi okutun, sıradaki nokta kendiliğinden gelsin.',
+  'houseClip.slide.wifi': 'Tek tarama her markadan kamerayı bulur.',
+  'houseClip.title': 'Reklam',
+  'issuedRecord.by.save': 'Kaydet',
+  'issuedRecord.by.share': 'Paylaş',
+  'issuedRecord.exporting': 'Kopya hazırlanıyor',
+  'issuedRecord.remove': 'Kaldır',
+  'issuedRecord.shared': 'Son dışa aktarma: {time}.',
+  'issuedRecord.useCredit': 'Filigransız (kalan: {count})',
+  'issuedRecord.watermarked': 'Dışa aktarılan kopya filigranlıdır.',
+  'reportPreview.confirm.paper':
+    'Burada imzalamayanlar için kâğıt üzerinde imza satırı bırakılır.',
+  'reportPreview.confirm.text':
+    'Belge numarasını ve parmak izini alır, artık değiştirilemez. Sonraki bir değişiklik yeni bir revizyon oluşturur.',
+  'reportPreview.confirm.title': 'Belge kesinleştirilsin mi?',
+  'reportPreview.drawing': 'Sayfalar hazırlanıyor',
+  'reportPreview.issue': 'Belgeyi kesinleştir',
+  'reportPreview.issuing': 'Düzenleniyor',
+  'reportPreview.title': 'Taslak',
+  'reportPreview.unreadable': 'Sayfalar gösterilemedi.',
+  'reports.fault.kept':
+    'Saklanan PDF eksik veya bozuk. Yeni bir revizyon düzenleyin.',
+  'reports.fault.logo':
+    'Logonuz eksik veya bozuk. Firma bilgilerinden yeniden seçin.',
+  'reports.fault.other':
+    'PDF oluşturulamadı. Telefonda yer açıp yeniden deneyin.',
+  'reports.fault.otherLayout':
+    'Bu belgeyi uygulamanın eski bir sürümü hazırladı; yalnızca olduğu gibi dışa aktarılabilir.',
+  'reports.fault.overLimit':
+    'Bu iş nokta, fotoğraf veya not uzunluğu sınırını aşıyor.',
+  'reports.fault.photo':
+    '“{position}” noktasının bir fotoğrafı eksik veya bozuk. Fotoğrafı o noktadan kaldırın ya da fotoğrafları eklemeyin.',
+  'reports.fault.signed':
+    'Belge artık imzalanan belge değil. Geri dönüp yeniden önizleyin.',
+  'reports.gap.company': 'Firmanızın adı girilmediği için belgede antet yok.',
+  'reports.gap.company.fix': 'Firma bilgilerini gir',
+  'reports.gap.open': '{count, plural, other {# noktada henüz cihaz yok.}}',
+  'reports.gap.outcome': 'Teslimde sonuç seçilmedi.',
+  'reports.issued.header': 'Düzenlenen belgeler',
+  'reports.issued.neverShared': 'Hiç paylaşılmadı',
+  'reports.issued.replaced': 'Yenisi var',
+  'reports.issued.signed': 'İmzalı',
+  'reports.language': 'Rapor dili',
+  'reports.photos': 'Fotoğrafları ekle',
+  'reports.preparing': 'Belge hazırlanıyor',
+  'reports.preview': 'Önizle',
+  'reports.replaces':
+    'Bu, {id} numaralı belgenin yerine geçen yeni bir revizyon olacak.',
+  'reports.signed.clear': 'İmzaları sil',
+  'reports.signed.cleared':
+    'İş, imzalandıktan sonra değiştiği için imzalar silindi. Yeniden imza alın.',
+  'reports.signed.otherOptions':
+    'İmzalar başka seçeneklerle atıldı ve bu belgeyi kapsamıyor.',
+  'reports.signed.restore': 'İmzalanan seçenekleri kullan',
+  'reports.signer': 'İmzalayanın adı',
+  'reports.signer.hint': 'Müşteri adına imzalayan kişi.',
+  'reports.size': 'Tahmini boyut: {size}',
+  'reports.smallPhotos': 'Daha küçük fotoğraflar',
+  'reports.smallPhotos.hint':
+    'Birçok e-posta sunucusu {size} üzerindeki dosyaları reddeder.',
+  'reports.title': 'Raporlar',
+  'reports.type': 'Belge',
+  'reports.type.acceptance': 'Kabul tutanağı',
+  'reports.type.survey': 'Keşif raporu',
   'settings.about.affiliation':
     'Bu uygulama ONVIF, Dahua, Hikvision, Xiongmai veya başka bir üretici ya da protokol sahibiyle bağlantılı değildir ve onlarca onaylanmamıştır. Adlar sahiplerine aittir.',
   'settings.about.credits':
     'Raporlarda SIL Open Font License 1.1 kapsamındaki IBM Plex (© IBM Corp.) kullanılır. Simgeler MIT lisanslı Ant Design’dandır. Çevirileri bir dil modeli yazmıştır.',
   'settings.about.header': 'Hakkında',
   'settings.about.version': 'Camera Survey {version}, {model}',
+  'settings.ads.credits': 'Filigransız PDF hakkı',
+  'settings.ads.header': 'Reklamlar',
+  'settings.ads.minutes': '{minutes} dk',
+  'settings.ads.timeLeft': 'Kalan reklamsız süre',
+  'settings.ads.watch': 'Video izle',
   'settings.company.title': 'Firma bilgileri',
   'settings.company.unset': 'Raporlarınızın başına yazılır',
   'settings.data.header': 'Verileriniz',
@@ -73,6 +154,20 @@ export const tr: Catalogue = {
   'settings.units': 'Birimler',
   'settings.units.feet': 'Fit',
   'settings.units.metres': 'Metre',
+  'signature.clear': 'Baştan başla',
+  'signature.method': 'İmza',
+  'signature.method.absent': 'Hazır değil',
+  'signature.method.declined': 'İmzalamıyor',
+  'signature.method.paper': 'Kâğıtta',
+  'signature.method.screen': 'Ekranda',
+  'signature.name': 'Ad soyad',
+  'signature.pad': 'Buraya imzalayın',
+  'signature.pad.empty': 'İmzayı kutuya çizin veya başka bir yol seçin.',
+  'signature.pad.hint':
+    'Az önce okuduğunuz belgeyi imzalıyorsunuz. Belgede yapılacak her değişiklik imzanızı siler.',
+  'signature.party.customer': 'Müşteri',
+  'signature.party.technician': 'Teknisyen',
+  'signature.unsigned': 'İmzala',
   'tools.PortChecker': 'Port kontrolü',
   'tools.PortChecker.detail': 'Bir sahanın veya cihazın açık portlarını görün',
   'tools.StorageCalculator': 'Depolama hesabı',
