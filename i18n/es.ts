@@ -54,6 +54,41 @@ export const es: Catalogue = {
   'issuedRecord.shared': 'Última exportación: {time}.',
   'issuedRecord.useCredit': 'Sin marca de agua (quedan {count})',
   'issuedRecord.watermarked': 'Las copias llevan marca de agua.',
+  'labels.aim':
+    'Apunte la cámara al código QR o al código de barras del número de serie.',
+  'labels.camera.denied':
+    'La aplicación no tiene permiso para usar la cámara. Escriba el número de serie o permita la cámara en los ajustes del teléfono.',
+  'labels.camera.unavailable':
+    'La cámara no está disponible. Escriba el número de serie.',
+  'labels.doubt.checkDigit':
+    'Estas cifras podrían ser un código de producto, común a todas las unidades del modelo. Compárelas con el número de serie del dispositivo.',
+  'labels.doubt.confirm': 'Usar este número',
+  'labels.doubt.macAddress':
+    'Podría ser la dirección MAC. Compárelo con el número de serie del dispositivo.',
+  'labels.doubt.materialCode':
+    'Nueve cifras pueden ser el código de material de la caja, común a todas las unidades del modelo. Compárelo con el número de serie del dispositivo.',
+  'labels.doubt.short':
+    'Es corto para un número de serie. Asegúrese de que no es el código de verificación ni una contraseña.',
+  'labels.doubt.title': '¿Es este el número de serie?',
+  'labels.refused.appLink':
+    'Es un enlace a una aplicación o página web. Use el código marcado SN.',
+  'labels.refused.cloudId':
+    'Es un ID de nube. Da acceso remoto a la cámara, por lo que no se guarda. Vincule el dispositivo desde la red o por su dirección MAC.',
+  'labels.refused.macAddress':
+    'Es una dirección MAC. Use el código marcado SN.',
+  'labels.refused.productBarcode':
+    'Ese código identifica el producto, no esta unidad. Use el código marcado SN.',
+  'labels.refused.registerCode':
+    'Es un código de registro en la nube. Asocia el dispositivo a una cuenta, por lo que no se guarda. Use el código marcado SN.',
+  'labels.refused.secret':
+    'Parece contener un código de verificación, que es una contraseña y no se guarda. Use solo el número de serie.',
+  'labels.refused.severalLabels':
+    'Hay más de un número de serie a la vista. Acérquese o tape los demás.',
+  'labels.refused.unrecognised':
+    'No se encontró un número de serie. Use las letras y cifras marcadas SN en la etiqueta.',
+  'labels.title': 'Escanear etiqueta',
+  'labels.torch': 'Linterna',
+  'labels.typeInstead': 'Escribir el n.º de serie',
   'reportPreview.confirm.paper':
     'Quien no haya firmado aquí tendrá una línea para firmar en papel.',
   'reportPreview.confirm.text':

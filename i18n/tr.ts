@@ -53,6 +53,39 @@ export const tr: Catalogue = {
   'issuedRecord.shared': 'Son dışa aktarma: {time}.',
   'issuedRecord.useCredit': 'Filigransız (kalan: {count})',
   'issuedRecord.watermarked': 'Dışa aktarılan kopya filigranlıdır.',
+  'labels.aim':
+    'Kamerayı cihazdaki QR koduna veya seri numarası barkoduna tutun.',
+  'labels.camera.denied':
+    'Uygulamanın kamera izni yok. Seri numarasını yazın veya telefon ayarlarından kameraya izin verin.',
+  'labels.camera.unavailable': 'Kamera kullanılamıyor. Seri numarasını yazın.',
+  'labels.doubt.checkDigit':
+    'Bu rakamlar ürün barkodu olabilir; barkod modelin tüm cihazlarında aynıdır. Cihazdaki seri numarasıyla karşılaştırın.',
+  'labels.doubt.confirm': 'Bu numarayı kullan',
+  'labels.doubt.macAddress':
+    'Bu, MAC adresi olabilir. Cihazdaki seri numarasıyla karşılaştırın.',
+  'labels.doubt.materialCode':
+    'Dokuz rakam, kutudaki malzeme kodu olabilir; bu kod modelin tüm cihazlarında aynıdır. Cihazdaki seri numarasıyla karşılaştırın.',
+  'labels.doubt.short':
+    'Seri numarası için kısa. Doğrulama kodu veya parola olmadığından emin olun.',
+  'labels.doubt.title': 'Seri numarası bu mu?',
+  'labels.refused.appLink':
+    'Bu, bir uygulama veya web sayfası bağlantısı. SN yazan kodu kullanın.',
+  'labels.refused.cloudId':
+    'Bu bir bulut kimliği. Kameraya uzaktan erişim sağladığı için saklanmaz. Cihazı ağdan veya MAC adresiyle eşleyin.',
+  'labels.refused.macAddress': 'Bu bir MAC adresi. SN yazan kodu kullanın.',
+  'labels.refused.productBarcode':
+    'Bu barkod bu cihazı değil, ürünü belirtir. SN yazan kodu kullanın.',
+  'labels.refused.registerCode':
+    'Bu bir bulut kayıt kodu. Cihazı bir hesaba bağladığı için saklanmaz. SN yazan kodu kullanın.',
+  'labels.refused.secret':
+    'Bu, doğrulama kodu içeriyor gibi görünüyor. O kod bir paroladır ve saklanmaz. Yalnızca seri numarasını kullanın.',
+  'labels.refused.severalLabels':
+    'Görüntüde birden çok seri numarası var. Yaklaşın veya diğerlerini kapatın.',
+  'labels.refused.unrecognised':
+    'Seri numarası bulunamadı. Etikette SN yazan harf ve rakamları kullanın.',
+  'labels.title': 'Etiketi tara',
+  'labels.torch': 'Fener',
+  'labels.typeInstead': 'Seri numarasını yaz',
   'reportPreview.confirm.paper':
     'Burada imzalamayanlar için kâğıt üzerinde imza satırı bırakılır.',
   'reportPreview.confirm.text':
