@@ -49,7 +49,7 @@ module.exports = {
     border(
       ['domain/**', 'platform/**'],
       [...plain, ...folders('store', 'services', 'reports', 'devices')],
-      ['platform/phone/**', 'platform/nativeViews.ts'],
+      ['platform/phone/**', 'platform/*View*.ts'],
     ),
   ],
 };

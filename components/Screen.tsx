@@ -4,7 +4,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {contentWidth, space, themedStyles} from '../helpers/theme';
 import {useTopBar} from '../helpers/topBar';
 import type {TopBar} from '../helpers/topBar';
-import {AdBanner} from './AdBanner';
+import {AdBanner} from './ads/AdBanner';
 
 export interface ScreenProps extends TopBar {
   /** The children fill the screen and do their own scrolling: a list, a camera. */

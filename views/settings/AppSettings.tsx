@@ -15,6 +15,7 @@ import {
   settingsChanged,
   themeChoices,
 } from '../../store/settings';
+import {AdStatus} from './AdStatus';
 import {messages} from './messages';
 import {SavedLogins} from './SavedLogins';
 
@@ -71,6 +72,7 @@ export const AppSettings: FC = () => {
           onChange={units => dispatch(settingsChanged({units}))}
         />
       </Block>
+      <AdStatus />
       <SavedLogins />
       <Block header={t(messages['data.header'])}>
         <AppText kind="small">{t(messages['data.kept'])}</AppText>

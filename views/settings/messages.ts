@@ -25,6 +25,11 @@ export const messages = scopedMessages('settings', {
     'Ask your distributor for the address. It receives the serial number and nothing else.',
   'services.notAddress':
     'Enter a web address with no login or query, such as {example}.',
+  'ads.header': 'Ads',
+  'ads.timeLeft': 'Ad-free time left',
+  'ads.minutes': '{minutes} min',
+  'ads.credits': 'PDFs without the watermark',
+  'ads.watch': 'Watch a video',
   'logins.header': 'Device passwords',
   'logins.count':
     '{count, plural, =0 {None is saved.} one {# is saved in this phone’s keychain.} other {# are saved in this phone’s keychain.}}',
