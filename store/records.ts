@@ -1,0 +1,96 @@
+/** Issued records: freezing a draft into one, and getting it off the phone. */
+import type {IssuedRecord} from '../domain/job';
+import {timestamp} from '../domain/time';
+import {issueRecord, reportIdOf, rewriteRecord} from '../reports';
+import type {Draft, Work} from '../reports';
+import {jobCache, nextIssue} from './drafts';
+import {editJob, jobFolder} from './jobs';
+import {spendCredit} from './rewards';
+import type {Thunk} from './store';
+
+/**
+ * Resolves to the new record's id. The counter moves in the same write that
+ * lists the record, so an id is never skipped or given twice.
+ */
+export const issueReport =
+  (jobId: string, draft: Draft, work: Work): Thunk<Promise<string>> =>
+  async (dispatch, getState, {platform}) => {
+    const details = nextIssue(getState().jobs.open[jobId], platform);
+    const signed = draft.content.type === 'acceptance';
+    const fileUri = `records/${reportIdOf(jobId, details)}.pdf`;
+    const path = `${jobFolder(platform.files, jobId)}/${fileUri}`;
+    const facts = await issueRecord(
+      platform,
+      draft,
+      {
+        ...details,
+        signing: signed ? details.signing : undefined,
+        path,
+        watermark: true,
+      },
+      work,
+    );
+    try {
+      await dispatch(
+        editJob(jobId, file => {
+          file.records.push({...facts, fileUri});
+          file.reportCounter = details.counter;
+          if (signed) {
+            delete file.signing;
+          }
+        }),
+      );
+    } catch (error) {
+      await platform.files.remove(path);
+      throw error;
+    }
+    return facts.reportId;
+  };
+
+export interface Export {
+  by: 'share' | 'save';
+  /** Without the watermark, for one credit. */
+  clean: boolean;
+}
+
+/** Resolves to whether the PDF left the phone; only then is a credit spent. */
+export const exportRecord =
+  (
+    jobId: string,
+    record: IssuedRecord,
+    {by, clean}: Export,
+    work: Work,
+  ): Thunk<Promise<boolean>> =>
+  async (dispatch, _getState, {platform}) => {
+    const kept = `${jobFolder(platform.files, jobId)}/${record.fileUri}`;
+    const path = clean ? `${jobCache(platform, jobId)}/clean.pdf` : kept;
+    if (clean) {
+      await rewriteRecord(platform, {from: kept, path, watermark: false}, work);
+    }
+    const sent = await platform.sharing[by]({
+      path,
+      name: `${record.reportId}.pdf`,
+      mimeType: 'application/pdf',
+    });
+    if (sent && clean) {
+      dispatch(spendCredit());
+    }
+    return sent;
+  };
+
+export const markShared =
+  (
+    jobId: string,
+    reportId: string,
+    watermarked: boolean,
+  ): Thunk<Promise<void>> =>
+  (dispatch, _getState, {platform}) =>
+    dispatch(
+      editJob(jobId, ({records}) => {
+        const sharedAt = timestamp(platform.clock.now());
+        Object.assign(
+          records.find(record => record.reportId === reportId)!,
+          {sharedAt, watermarked},
+        );
+      }),
+    );

@@ -1,0 +1,39 @@
+import {useCallback, useEffect, useRef, useState} from 'react';
+import type {Work} from '../../reports';
+
+/** Runs one long report step at a time, with progress, and stops it on leaving. */
+export const useReportWork = () => {
+  const [progress, setProgress] = useState<number>();
+  const [error, setError] = useState<unknown>();
+  const running = useRef<AbortController>(undefined);
+  const cancel = useCallback(() => running.current?.abort(), []);
+  useEffect(() => cancel, [cancel]);
+
+  /** Resolves to undefined if the step failed or was stopped. */
+  const run = useCallback(
+    async <Result>(step: (work: Required<Work>) => Promise<Result>) => {
+      running.current?.abort();
+      const own = (running.current = new AbortController());
+      const {signal} = own;
+      setError(undefined);
+      setProgress(0);
+      try {
+        return await step({
+          signal,
+          onProgress: fraction => signal.aborted || setProgress(fraction),
+        });
+      } catch (thrown) {
+        if (!signal.aborted) {
+          setError(thrown);
+        }
+      } finally {
+        if (running.current === own) {
+          setProgress(undefined);
+        }
+      }
+    },
+    [],
+  );
+
+  return {run, cancel, progress, error};
+};
