@@ -151,7 +151,7 @@ export const startScan =
           ...nothing('failed'),
           devices: getState().scanner.rows,
         }));
-      dispatch(ended({...result, reach, protocols}));
+      dispatch(ended({...result, reach, protocols: [...protocols]}));
       return {...result, devices: selectDevices(getState())};
     });
 

@@ -9,7 +9,7 @@ export interface ScanRecord extends Pick<
   'end' | 'devices' | 'notices'
 > {
   reach: Reach;
-  protocols: readonly Protocol[];
+  protocols: Protocol[];
 }
 
 /** `added` and `movedFrom` go by the rows' keys. */

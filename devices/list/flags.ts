@@ -4,18 +4,15 @@ import {noAddress} from '../discovery/sighting';
 import {isWithinReach} from './reach';
 import type {Reach} from './reach';
 
-/** What an installer has to put right, the most pressing first. */
-export const flags = [
-  'duplicate',
-  'probableDuplicate',
-  'notActivated',
-  'noAddress',
-  'linkLocal',
-  'otherSubnet',
-  'gatewayOutside',
-] as const;
-
-export type Flag = (typeof flags)[number];
+/** What an installer has to put right. */
+export type Flag =
+  | 'duplicate'
+  | 'probableDuplicate'
+  | 'notActivated'
+  | 'noAddress'
+  | 'linkLocal'
+  | 'otherSubnet'
+  | 'gatewayOutside';
 
 /** One at most, as each would explain the ones after it. */
 const addressFlag = ({ip}: Device, reach?: Reach): Flag | undefined => {
@@ -35,6 +32,7 @@ const hasGatewayOutside = ({ip, mask, gateway}: Device) =>
   !isLinkLocal(ip) &&
   !sameSubnet(ip, gateway, mask);
 
+/** The most pressing first. */
 export const flagsOf = (device: Device, reach?: Reach): Flag[] => {
   const raised: (Flag | false | undefined)[] = [
     device.duplicateIp === 'certain' && 'duplicate',
@@ -46,8 +44,13 @@ export const flagsOf = (device: Device, reach?: Reach): Flag[] => {
   return raised.filter((flag): flag is Flag => !!flag);
 };
 
-/** The flag, if any, for which a connection may fail or reach another device. */
-export const obstacleOf = (device: Device, reach?: Reach) =>
-  flagsOf(device, reach).find(
-    flag => flag !== 'notActivated' && flag !== 'gatewayOutside',
-  );
+/** Why a connection may fail, or reach another device. */
+export const obstacleOf = (device: Device, reach?: Reach) => {
+  if (device.duplicateIp) {
+    return 'duplicate';
+  }
+  if (device.ip === noAddress) {
+    return 'noAddress';
+  }
+  return reach && !isWithinReach(device.ip, reach) ? 'outOfReach' : undefined;
+};
