@@ -33,13 +33,15 @@ export const measuring = scopedMessages('measuring', {
     'The server refused the upload as too large. Its owner must allow requests of 8 MB.',
   'fault.notSpeedTest':
     'Something other than a speed test server answered. If this Wi-Fi has a sign-in page, sign in first. Otherwise check the server’s address.',
+  'fault.needsHttps':
+    'This phone does not allow plain HTTP to that server. Use its https address.',
   'fault.serverOnSite':
     'The server is on this same network, so it cannot measure the internet line. Use one outside the site.',
-  'fault.noServer': 'No speed test server is set.',
+  'fault.noServer': 'No speed test server is set',
   'fault.routerSilent':
     'The router did not give its WAN IP. Try again, or type the address from its status page.',
   'fault.noPublicAddress':
     'The router says it has no public address. It is offline, or behind another router or the provider’s shared address, where forwarding on it alone cannot work.',
   'fault.failed':
-    'The connection failed. Check the network and the address, and try again.',
+    'The connection failed. Check the address, and whether this Wi-Fi has a sign-in page, then try again.',
 });

@@ -7,6 +7,7 @@ export const messages = scopedMessages('line', {
   start: 'Start test',
   type: 'Type the figures',
   setServer: 'Set a server',
+  changeServer: 'Change the server',
   noServer:
     'Set the address of a LibreSpeed server, or run another speed test and type its figures.',
   'onMobile.title': 'The phone is on mobile data',
