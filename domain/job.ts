@@ -237,6 +237,8 @@ export const jobFileSchema = v.object({
   reportCounter: v.optional(count, 0),
 });
 
+export const emptyJobFile = (job: Job) => v.parse(jobFileSchema, {job});
+
 /** The installer, as printed at the head of a report. */
 export const companySchema = v.object({
   name: v.optional(line, ''),

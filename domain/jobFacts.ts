@@ -1,7 +1,8 @@
 /** What screens and reports both read off a job. */
 import type {Job, JobFile, Point} from './job';
 
-export type JobStatus = 'draft' | 'surveyed' | 'installed';
+export const jobStatuses = ['draft', 'surveyed', 'installed'] as const;
+export type JobStatus = (typeof jobStatuses)[number];
 
 export const orderedPoints = (points: readonly Point[]) =>
   [...points].sort((a, b) => a.order - b.order);
