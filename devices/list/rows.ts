@@ -20,6 +20,19 @@ export const withDetails = (
     }),
 });
 
+/** A row's key changes when more is heard of its device, or in another scan. */
+export const isSameUnit = (a: Device, b: Device) => {
+  if (a.mac && b.mac && !a.macInferred && !b.macInferred) {
+    return a.mac === b.mac;
+  }
+  // Cheap units share an endpoint, and so any MAC inferred from it.
+  return (
+    a.ip === b.ip &&
+    ((!!a.mac && a.mac === b.mac) ||
+      (!!a.onvifEndpoint && a.onvifEndpoint === b.onvifEndpoint))
+  );
+};
+
 const duplicateAmong = (row: Device, rows: Device[]): Device['duplicateIp'] => {
   const others = rows.filter(other => other !== row && other.ip === row.ip);
   if (others.length === 0 || row.ip === noAddress) {
@@ -29,12 +42,14 @@ const duplicateAmong = (row: Device, rows: Device[]): Device['duplicateIp'] => {
 };
 
 /**
- * Puts `device` in place of the row with its key, or adds it. Duplicates are
+ * Puts `device` in place of its earlier row, or adds it. Duplicates are
  * judged again at the address that it left and at the one that it took.
  */
 export const withRow = (rows: Device[], device: Device): Device[] => {
-  const left = rows.find(({key}) => key === device.key)?.ip;
-  const all = [...rows.filter(({key}) => key !== device.key), device];
+  const isReplaced = (row: Device) =>
+    row.key === device.key || isSameUnit(row, device);
+  const left = rows.find(isReplaced)?.ip;
+  const all = [...rows.filter(row => !isReplaced(row)), device];
   const judged = (row: Device) => ({
     ...row,
     duplicateIp:

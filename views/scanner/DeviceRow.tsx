@@ -3,6 +3,7 @@ import type {PropsWithChildren} from 'react';
 import {Badge} from '../../components/Badge';
 import {Inline} from '../../components/layout';
 import {ListRow} from '../../components/ListRow';
+import {protocolName} from '../../devices/list/fields';
 import {flagsOf} from '../../devices/list/flags';
 import type {Device} from '../../domain/device';
 import {leftToRight} from '../../domain/language';
@@ -10,7 +11,7 @@ import {useTranslate} from '../../helpers/locale';
 import {useAppSelector} from '../../store/hooks';
 import {selectReach} from '../../store/scanner';
 import {messages} from './messages';
-import {makeAndModel, protocolName, toneOf} from './wording';
+import {makeAndModel, toneOf} from './wording';
 
 interface DeviceRowProps {
   device: Device;

@@ -2,12 +2,12 @@ import type {FC} from 'react';
 import {common} from '../../components/messages';
 import {Notice} from '../../components/Notice';
 import type {ScanNotice, ScanResult} from '../../devices/discovery/types';
+import {protocolName} from '../../devices/list/fields';
 import {leftToRight} from '../../domain/language';
 import {limits} from '../../domain/limits';
 import {useApp} from '../../helpers/app';
 import {useTranslate} from '../../helpers/locale';
 import {messages} from './messages';
-import {protocolName} from './wording';
 
 const valuesOf = (notice: ScanNotice): Record<string, string | number> => {
   switch (notice.kind) {

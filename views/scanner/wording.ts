@@ -1,8 +1,6 @@
 import type {Tone} from '../../components/tones';
 import type {Flag} from '../../devices/list/flags';
-import type {Device, Protocol} from '../../domain/device';
-
-export const protocolName = (protocol: Protocol) => protocol.toUpperCase();
+import type {Device} from '../../domain/device';
 
 /** Undefined where the device gave neither. */
 export const makeAndModel = ({maker, model}: Device) =>
