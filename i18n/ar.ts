@@ -28,6 +28,27 @@ export const ar: Catalogue = {
   'common.retry': 'إعادة المحاولة',
   'common.save': 'حفظ',
   'common.unknown': 'غير معروف',
+  'device.advertisedHost': 'العنوان المُعلَن',
+  'device.changeNetwork': 'تغيير إعدادات الشبكة',
+  'device.copied': 'تم النسخ',
+  'device.copy': 'نسخ',
+  'device.endpoint': 'معرّف ONVIF',
+  'device.identity': 'الهوية',
+  'device.inferred': 'استُنتج عنوان MAC من معرّف ONVIF. قارنه بالملصق.',
+  'device.network': 'الشبكة',
+  'device.portCheck': 'فحص المنافذ',
+  'device.rescan': 'إعادة فحص هذا الجهاز',
+  'device.rescan.found': 'استجاب الجهاز على {ip}.',
+  'device.rescan.silent':
+    'لم يستجب الجهاز. تحقق من الطاقة والكابل. التفاصيل المعروضة سابقة.',
+  'device.signIn': 'تسجيل الدخول لقراءة التفاصيل',
+  'device.signIn.duplicate':
+    'لا يمكن قراءة التفاصيل ما دام لجهاز آخر العنوان نفسه.',
+  'device.signIn.unreachable':
+    'يمكن قراءة التفاصيل متى صار الهاتف والجهاز على شبكة فرعية واحدة.',
+  'device.unlisted':
+    'لم يُدرج الفحص الأخير هذا الجهاز. التفاصيل المعروضة سابقة.',
+  'device.web': 'فتح واجهة الويب',
   'forms.discard.confirm': 'تجاهل',
   'forms.discard.keep': 'متابعة التعديل',
   'forms.discard.title': 'هل تريد تجاهل التغييرات؟',
@@ -133,6 +154,136 @@ export const ar: Catalogue = {
   'reports.type': 'المستند',
   'reports.type.acceptance': 'محضر الاستلام',
   'reports.type.survey': 'تقرير المعاينة',
+  'scanner.advice.duplicate':
+    'لجهاز آخر العنوان نفسه. افصل أحدهما وأعطِ الآخر عنوانًا شاغرًا ثم أعد الفحص.',
+  'scanner.advice.gatewayOutside':
+    'لا يصل إلى الإنترنت ولا إلى الشبكات الفرعية الأخرى. اجعل بوابته عنوان الموجّه.',
+  'scanner.advice.linkLocal':
+    'لم يحصل على عنوان من DHCP فاختار عنوانًا بنفسه. تحقق من DHCP في الموجّه ثم أعد تشغيل الجهاز.',
+  'scanner.advice.noAddress':
+    'ينتظر عنوانًا. تحقق من DHCP في الموجّه أو عيّن عنوانًا بأداة الشركة المصنّعة.',
+  'scanner.advice.notActivated':
+    'ليست له كلمة مرور بعد. افتح واجهة الويب وعيّن واحدة.',
+  'scanner.advice.otherSubnet':
+    'يقع خارج الشبكة الفرعية للهاتف، وغالبًا على عنوان المصنع. أعطِ الهاتف عنوانًا ثابتًا في شبكة الجهاز الفرعية ثم غيّر عنوان الجهاز.',
+  'scanner.advice.probableDuplicate':
+    'يبدو أن جهازين يستجيبان من هذا العنوان، لكن لم يذكر كلاهما عنوان MAC. افصل أحدهما وأعد الفحص للتأكد.',
+  'scanner.again': 'إعادة الفحص',
+  'scanner.changes.added': 'جديد',
+  'scanner.changes.gone': 'اختفى منذ الفحص السابق',
+  'scanner.changes.moved': 'انتقل من {ip}',
+  'scanner.changes.summary':
+    'منذ الفحص السابق: الجديد {added, number}، المنتقل {moved, number}، المختفي {gone, number}',
+  'scanner.count.all':
+    '{count, plural, one {جهاز واحد} two {جهازان} few {# أجهزة} other {# جهاز}}',
+  'scanner.count.camera':
+    '{count, plural, one {كاميرا واحدة} two {كاميرتان} few {# كاميرات} other {# كاميرا}}',
+  'scanner.count.other': '{count, number} من نوع آخر',
+  'scanner.count.recorder':
+    '{count, plural, one {جهاز تسجيل واحد} two {جهازا تسجيل} few {# أجهزة تسجيل} other {# جهاز تسجيل}}',
+  'scanner.count.unknown': '{count, number} من نوع غير معروف',
+  'scanner.csv.failed': 'تعذّرت مشاركة القائمة. أخلِ بعض المساحة وحاول مجددًا.',
+  'scanner.csv.share': 'مشاركة CSV',
+  'scanner.duplicates.certain': 'أجهزة تتشارك عنوان IP: {addresses}',
+  'scanner.duplicates.probable': 'يُرجَّح أن أجهزة تتشارك عنوان IP: {addresses}',
+  'scanner.empty.title': 'لم يستجب أي جهاز',
+  'scanner.end.backgrounded':
+    'انتهى الفحص عند مغادرة التطبيق للشاشة، فقد تنقص بعض الأجهزة.',
+  'scanner.end.denied':
+    'لا يسمح الهاتف لهذا التطبيق باستخدام الشبكة المحلية. اسمح بذلك في إعدادات الهاتف.',
+  'scanner.end.failed':
+    'تعذّر على الفحص استخدام الشبكة. أوقف أي VPN واتصل بشبكة Wi-Fi مجددًا.',
+  'scanner.end.notOnWifi':
+    'لا يمكن الفحص عبر بيانات الجوّال. لا تحتاج شبكة Wi-Fi إلى إنترنت.',
+  'scanner.end.notOnWifi.title': 'اتصل بشبكة Wi-Fi نفسها التي عليها المعدات',
+  'scanner.end.stopped': 'أُوقف الفحص مبكرًا، فقد تنقص بعض الأجهزة.',
+  'scanner.end.wifiLost':
+    'انقطعت شبكة Wi-Fi أثناء الفحص، فقد تنقص بعض الأجهزة. اتصل بها مجددًا.',
+  'scanner.field.activated': 'مفعَّل',
+  'scanner.field.dhcp': 'DHCP',
+  'scanner.field.firmware': 'البرنامج الثابت',
+  'scanner.field.gateway': 'البوابة',
+  'scanner.field.httpPort': 'منفذ HTTP',
+  'scanner.field.ip': 'عنوان IP',
+  'scanner.field.kind': 'النوع',
+  'scanner.field.mac': 'MAC',
+  'scanner.field.maker': 'الشركة المصنّعة',
+  'scanner.field.mask': 'قناع الشبكة',
+  'scanner.field.model': 'الطراز',
+  'scanner.field.name': 'الاسم',
+  'scanner.field.onvifPort': 'منفذ ONVIF',
+  'scanner.field.protocols': 'وُجد عبر',
+  'scanner.field.serial': 'الرقم التسلسلي',
+  'scanner.field.tcpPort': 'منفذ TCP',
+  'scanner.filter.all': 'الكل',
+  'scanner.filter.label': 'عرض: {choice}',
+  'scanner.filter.none': 'لا يوجد جهاز مطابق',
+  'scanner.filter.reset': 'عرض كل الأجهزة',
+  'scanner.filter.shown': 'المعروض {shown, number} من {total, number}',
+  'scanner.flag.duplicate': 'عنوان IP مكرر',
+  'scanner.flag.gatewayOutside': 'البوابة خارج شبكته',
+  'scanner.flag.linkLocal': 'عنوان ذاتي التعيين',
+  'scanner.flag.noAddress': 'بلا عنوان IP',
+  'scanner.flag.notActivated': 'غير مفعَّل',
+  'scanner.flag.otherSubnet': 'شبكة فرعية أخرى',
+  'scanner.flag.probableDuplicate': 'يُرجَّح تكرار عنوان IP',
+  'scanner.listening': 'جارٍ البحث عن الأجهزة',
+  'scanner.notice.deviceLimit':
+    'تتوقف القائمة عند {max, number} جهازًا. افحص بروتوكولًا واحدًا كل مرة لرؤية غيرها.',
+  'scanner.notice.multicastRefused':
+    'رفض الهاتف البث المتعدد، فسُئلت العناوين واحدًا تلو الآخر. لن تظهر أجهزة الشبكات الفرعية الأخرى ما لم تُدخلها في «عناوين إضافية».',
+  'scanner.notice.partlySwept':
+    'هذه الشبكة كبيرة، فسُئل النطاق {range} فقط عنوانًا بعنوان. إن نقص جهاز فأدخله في «عناوين إضافية».',
+  'scanner.notice.portBusy':
+    'يشغل تطبيق آخر منفذ {protocol}، فقد تنقص أجهزة الشبكات الفرعية الأخرى. أغلق تطبيقات الكاميرات الأخرى.',
+  'scanner.notice.protocolFailed':
+    'تعذّر تشغيل {protocol}، فقد تنقص أجهزته. أغلق تطبيقات الكاميرات الأخرى وأوقف أي VPN.',
+  'scanner.notice.sweepUnfinished':
+    'سُئل {swept, number} فقط من أصل {total, number} من العناوين خلال المدة. اختر مدة فحص أطول.',
+  'scanner.options.lastProtocol': 'يبقى بروتوكول واحد على الأقل مفعّلًا.',
+  'scanner.options.longer': 'إطالة مدة الفحص',
+  'scanner.options.protocol': 'الفحص عبر {protocol}',
+  'scanner.options.protocols': 'البروتوكولات',
+  'scanner.options.seconds': '{seconds, number} ث',
+  'scanner.options.short': 'الخيارات',
+  'scanner.options.shorter': 'تقصير مدة الفحص',
+  'scanner.options.window': 'مدة الفحص',
+  'scanner.progress': 'وُجد {count, number}، بقي {seconds, number} ث',
+  'scanner.range.hint':
+    'للكاميرات على شبكة VLAN موجَّهة: عنوان واحد أو {block} أو {span}.',
+  'scanner.range.label': 'عناوين إضافية',
+  'scanner.range.notAnAddress': 'أدخل عنوانًا واحدًا أو {block} أو {span}.',
+  'scanner.range.notPrivate': 'يمكن فحص العناوين الخاصة فقط، مثل {block}.',
+  'scanner.range.tooLarge': 'أدخل {max, number} عنوانًا على الأكثر (بادئة 22).',
+  'scanner.ready.text': 'اتصل بشبكة Wi-Fi في الموقع ثم اضغط «فحص».',
+  'scanner.ready.title': 'ابحث عن الكاميرات وأجهزة التسجيل',
+  'scanner.scan': 'فحص',
+  'scanner.search': 'بحث',
+  'scanner.search.clear': 'مسح البحث',
+  'scanner.search.hint': 'IP أو الطراز أو التسلسلي أو MAC',
+  'scanner.stop': 'إيقاف',
+  'scanner.tip.guest':
+    'شبكة Wi-Fi للضيوف لا تصل إلى المعدات. اتصل بالشبكة الرئيسية.',
+  'scanner.tip.ios':
+    'تحقق في إعدادات الهاتف من السماح لهذا التطبيق بالشبكة المحلية.',
+  'scanner.tip.onvif':
+    'تأتي أجهزة Hikvision وبعض العلامات الأخرى مع تعطيل ONVIF. أبقِ SADP مفعّلًا أو فعّل ONVIF في الكاميرا.',
+  'scanner.tip.poe':
+    'لا يمكن الوصول إلى الكاميرات الموصولة بمنافذ PoE في جهاز التسجيل. صِلها بالمبدّل.',
+  'scanner.tip.power':
+    'تحقق من الطاقة والكابلات. تحتاج الكاميرا إلى نحو دقيقة لتعمل.',
+  'scanner.tip.protocols': 'فعّل البروتوكولات الثلاثة.',
+  'scanner.tip.vlan':
+    'للكاميرات على شبكة VLAN أخرى، أدخل عناوينها في «عناوين إضافية».',
+  'scanner.title': 'الفحص',
+  'scanner.unknownModel': 'طراز غير معروف',
+  'scanner.word.camera': 'كاميرا',
+  'scanner.word.inferred': 'مستنتَج',
+  'scanner.word.no': 'لا',
+  'scanner.word.notes': 'ملاحظات',
+  'scanner.word.other': 'آخر',
+  'scanner.word.recorder': 'جهاز تسجيل',
+  'scanner.word.yes': 'نعم',
   'settings.about.affiliation':
     'هذا التطبيق غير تابع لـ ONVIF أو Dahua أو Hikvision أو Xiongmai أو أي شركة مصنّعة أو مالك بروتوكول آخر، وغير معتمد منها. الأسماء ملك لأصحابها.',
   'settings.about.credits':
@@ -180,6 +331,32 @@ export const ar: Catalogue = {
   'settings.units': 'الوحدات',
   'settings.units.feet': 'قدم',
   'settings.units.metres': 'متر',
+  'signIn.failure.certificate':
+    'يوفّر الجهاز ONVIF عبر HTTPS فقط، وتعذّر إنشاء اتصال آمن. اقرأ التفاصيل من واجهة الويب.',
+  'signIn.failure.duplicateIp': 'لجهاز آخر العنوان نفسه، لذا لم يُرسل شيء.',
+  'signIn.failure.noAnswer':
+    'لم يستجب الجهاز. تحقق من الطاقة والكابل ثم حاول مجددًا.',
+  'signIn.failure.noService':
+    'لا يوفّر الجهاز خدمة ONVIF. فعّلها من واجهة الويب ثم أعد فحصه.',
+  'signIn.failure.notOnWifi':
+    'اتصل بشبكة Wi-Fi نفسها التي عليها المعدات ثم حاول مجددًا.',
+  'signIn.failure.notUnderstood':
+    'لم يعطِ الجهاز تفاصيله عبر ONVIF. اقرأها من واجهة الويب.',
+  'signIn.failure.otherDevice':
+    'يستجيب الآن جهاز مختلف على هذا العنوان، لذا لم يُحفظ شيء. أعد الفحص.',
+  'signIn.failure.refused':
+    'رفض الجهاز بيانات الدخول هذه. غيّرها قبل المحاولة مجددًا: بضع محاولات خاطئة تقفل الكاميرا حتى 30 دقيقة. لدى Hikvision مستخدمون منفصلون لـ ONVIF.',
+  'signIn.intro':
+    'أدخل بيانات دخول ONVIF للجهاز {ip}. تُجرَّب مرة واحدة، ولا تُحفظ على هذا الهاتف إلا إذا نجحت.',
+  'signIn.notSaved.text':
+    'قُرئت التفاصيل، لكن الهاتف لم يحفظ كلمة المرور. ستُطلب منك في المرة القادمة.',
+  'signIn.notSaved.title': 'لم تُحفظ كلمة المرور',
+  'signIn.password': 'كلمة المرور',
+  'signIn.saved': 'أُدخلت كلمة المرور المحفوظة.',
+  'signIn.submit': 'دخول',
+  'signIn.title': 'قراءة التفاصيل',
+  'signIn.username': 'اسم المستخدم',
+  'signIn.waiting': 'جارٍ سؤال الجهاز',
   'signature.clear': 'البدء من جديد',
   'signature.method': 'التوقيع',
   'signature.method.absent': 'غائب',
@@ -202,4 +379,16 @@ export const ar: Catalogue = {
   'tools.WarrantyLookup': 'الضمان',
   'tools.WarrantyLookup.detail': 'استعلم برقم تسلسلي مكتوب أو ممسوح',
   'tools.title': 'الأدوات',
+  'web.duplicate':
+    'لجهاز آخر العنوان نفسه، فقد تكون الصفحة صفحته. افصل أحدهما قبل تسجيل الدخول أو تغيير أي شيء.',
+  'web.failed':
+    'لم يُفتح {address}. قد يكون الجهاز مطفأً، أو يستخدم منفذًا آخر، أو يتطلب HTTPS بشهادة لا يثق بها الهاتف.',
+  'web.loading': 'جارٍ فتح {address}',
+  'web.noAddress':
+    'ليس للجهاز عنوان IP بعد، فلا صفحة لفتحها. تحقق من DHCP في الموجّه ثم أعد فحص الجهاز.',
+  'web.openAnyway': 'الفتح على أي حال',
+  'web.outOfReach':
+    'الجهاز على شبكة فرعية أخرى، فالأرجح ألا تُفتح صفحته. عيّن في إعدادات Wi-Fi بالهاتف عنوانًا ثابتًا ضمن شبكة {ip} الفرعية ثم أعد فحص الجهاز.',
+  'web.reload': 'إعادة التحميل',
+  'web.tryOther': 'جرّب {address}',
 };

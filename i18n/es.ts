@@ -29,6 +29,28 @@ export const es: Catalogue = {
   'common.retry': 'Reintentar',
   'common.save': 'Guardar',
   'common.unknown': 'Desconocido',
+  'device.advertisedHost': 'Dirección anunciada',
+  'device.changeNetwork': 'Cambiar los ajustes de red',
+  'device.copied': 'Copiado',
+  'device.copy': 'Copiar',
+  'device.endpoint': 'Identificador ONVIF',
+  'device.identity': 'Identidad',
+  'device.inferred':
+    'La MAC se dedujo del identificador ONVIF. Compárela con la etiqueta.',
+  'device.network': 'Red',
+  'device.portCheck': 'Comprobar puertos',
+  'device.rescan': 'Volver a buscar este dispositivo',
+  'device.rescan.found': 'El dispositivo respondió en {ip}.',
+  'device.rescan.silent':
+    'El dispositivo no respondió. Revise la alimentación y el cable. Estos datos son anteriores.',
+  'device.signIn': 'Iniciar sesión para leer los datos',
+  'device.signIn.duplicate':
+    'No se pueden leer los datos mientras otro dispositivo tenga esta dirección.',
+  'device.signIn.unreachable':
+    'Los datos se podrán leer cuando el teléfono y el dispositivo estén en la misma subred.',
+  'device.unlisted':
+    'El último escaneo no mostró este dispositivo. Estos datos son anteriores.',
+  'device.web': 'Abrir la interfaz web',
   'forms.discard.confirm': 'Descartar',
   'forms.discard.keep': 'Seguir editando',
   'forms.discard.title': '¿Descartar los cambios?',
@@ -144,6 +166,140 @@ export const es: Catalogue = {
   'reports.type': 'Documento',
   'reports.type.acceptance': 'Acta de recepción',
   'reports.type.survey': 'Informe de estudio',
+  'scanner.advice.duplicate':
+    'Otro dispositivo tiene esta dirección. Desconecte uno, dé al otro una dirección libre y escanee de nuevo.',
+  'scanner.advice.gatewayOutside':
+    'No puede llegar a internet ni a otras subredes. Ponga como puerta de enlace la dirección del router.',
+  'scanner.advice.linkLocal':
+    'No recibió dirección por DHCP y se asignó una. Revise el DHCP del router y reinicie el dispositivo.',
+  'scanner.advice.noAddress':
+    'Está esperando una dirección. Revise el DHCP del router o asígnela con la herramienta del fabricante.',
+  'scanner.advice.notActivated':
+    'Aún no tiene contraseña. Abra su interfaz web y establezca una.',
+  'scanner.advice.otherSubnet':
+    'Está fuera de la subred del teléfono, a menudo en su dirección de fábrica. Dé al teléfono una dirección fija en la subred del dispositivo y cambie después la del dispositivo.',
+  'scanner.advice.probableDuplicate':
+    'Parece que dos dispositivos responden desde esta dirección, pero no ambos dieron su MAC. Desconecte uno y escanee de nuevo para confirmarlo.',
+  'scanner.again': 'Escanear de nuevo',
+  'scanner.changes.added': 'Nuevo',
+  'scanner.changes.gone': 'Ausente desde el último escaneo',
+  'scanner.changes.moved': 'Antes en {ip}',
+  'scanner.changes.summary':
+    'Desde el último escaneo: nuevos {added, number}, movidos {moved, number}, ausentes {gone, number}',
+  'scanner.count.all':
+    '{count, plural, one {# dispositivo} other {# dispositivos}}',
+  'scanner.count.camera': '{count, plural, one {# cámara} other {# cámaras}}',
+  'scanner.count.other': '{count, number} de otro tipo',
+  'scanner.count.recorder':
+    '{count, plural, one {# grabador} other {# grabadores}}',
+  'scanner.count.unknown': '{count, number} de tipo desconocido',
+  'scanner.csv.failed':
+    'No se pudo compartir la lista. Libere espacio e inténtelo de nuevo.',
+  'scanner.csv.share': 'Compartir CSV',
+  'scanner.duplicates.certain': 'Hay dispositivos con la misma IP: {addresses}',
+  'scanner.duplicates.probable':
+    'Probablemente hay dispositivos con la misma IP: {addresses}',
+  'scanner.empty.title': 'Ningún dispositivo respondió',
+  'scanner.end.backgrounded':
+    'El escaneo terminó al salir de la app; pueden faltar dispositivos.',
+  'scanner.end.denied':
+    'El teléfono no deja que esta app use la red local. Permítalo en los ajustes del teléfono.',
+  'scanner.end.failed':
+    'El escaneo no pudo usar la red. Desactive cualquier VPN y vuelva a conectarse al Wi-Fi.',
+  'scanner.end.notOnWifi':
+    'No se puede escanear con datos móviles. El Wi-Fi no necesita internet.',
+  'scanner.end.notOnWifi.title': 'Conéctese al mismo Wi-Fi que los equipos',
+  'scanner.end.stopped':
+    'El escaneo se detuvo antes de tiempo; pueden faltar dispositivos.',
+  'scanner.end.wifiLost':
+    'El Wi-Fi se cortó durante el escaneo; pueden faltar dispositivos. Conéctese de nuevo.',
+  'scanner.field.activated': 'Activado',
+  'scanner.field.dhcp': 'DHCP',
+  'scanner.field.firmware': 'Firmware',
+  'scanner.field.gateway': 'Puerta de enlace',
+  'scanner.field.httpPort': 'Puerto HTTP',
+  'scanner.field.ip': 'Dirección IP',
+  'scanner.field.kind': 'Tipo',
+  'scanner.field.mac': 'MAC',
+  'scanner.field.maker': 'Fabricante',
+  'scanner.field.mask': 'Máscara de subred',
+  'scanner.field.model': 'Modelo',
+  'scanner.field.name': 'Nombre',
+  'scanner.field.onvifPort': 'Puerto ONVIF',
+  'scanner.field.protocols': 'Hallado por',
+  'scanner.field.serial': 'Número de serie',
+  'scanner.field.tcpPort': 'Puerto TCP',
+  'scanner.filter.all': 'Todos',
+  'scanner.filter.label': 'Mostrar: {choice}',
+  'scanner.filter.none': 'Ningún dispositivo coincide',
+  'scanner.filter.reset': 'Mostrar todos los dispositivos',
+  'scanner.filter.shown': 'Se muestran {shown, number} de {total, number}',
+  'scanner.flag.duplicate': 'IP duplicada',
+  'scanner.flag.gatewayOutside': 'Puerta de enlace fuera de su subred',
+  'scanner.flag.linkLocal': 'Dirección de enlace local',
+  'scanner.flag.noAddress': 'Sin dirección IP',
+  'scanner.flag.notActivated': 'Sin activar',
+  'scanner.flag.otherSubnet': 'Otra subred',
+  'scanner.flag.probableDuplicate': 'Probable IP duplicada',
+  'scanner.listening': 'Buscando dispositivos',
+  'scanner.notice.deviceLimit':
+    'La lista se detiene en {max, number} dispositivos. Escanee un protocolo cada vez para ver otros.',
+  'scanner.notice.multicastRefused':
+    'El teléfono rechazó la multidifusión y se consultó cada dirección. Los dispositivos de otras subredes faltarán si no los indica en «Direcciones adicionales».',
+  'scanner.notice.partlySwept':
+    'La red es grande y solo se consultó {range} dirección por dirección. Si falta un dispositivo, indíquelo en «Direcciones adicionales».',
+  'scanner.notice.portBusy':
+    'Otra app ocupa el puerto de {protocol}; pueden faltar dispositivos de otras subredes. Cierre otras apps de cámaras.',
+  'scanner.notice.protocolFailed':
+    '{protocol} no pudo ejecutarse; pueden faltar sus dispositivos. Cierre otras apps de cámaras y desactive cualquier VPN.',
+  'scanner.notice.sweepUnfinished':
+    'Solo dio tiempo a consultar {swept, number} de {total, number} direcciones. Elija un escaneo más largo.',
+  'scanner.options.lastProtocol': 'Al menos un protocolo queda activado.',
+  'scanner.options.longer': 'Alargar el escaneo',
+  'scanner.options.protocol': 'Escanear por {protocol}',
+  'scanner.options.protocols': 'Protocolos',
+  'scanner.options.seconds': '{seconds, number} s',
+  'scanner.options.short': 'Opciones',
+  'scanner.options.shorter': 'Acortar el escaneo',
+  'scanner.options.window': 'Duración del escaneo',
+  'scanner.progress': 'Hallados: {count, number}, quedan {seconds, number} s',
+  'scanner.range.hint':
+    'Para cámaras en una VLAN enrutada: una dirección, {block} o {span}.',
+  'scanner.range.label': 'Direcciones adicionales',
+  'scanner.range.notAnAddress': 'Escriba una dirección, {block} o {span}.',
+  'scanner.range.notPrivate':
+    'Solo se pueden escanear direcciones privadas, como {block}.',
+  'scanner.range.tooLarge':
+    'Escriba {max, number} direcciones como máximo (una /22).',
+  'scanner.ready.text': 'Conéctese al Wi-Fi del sitio y toque Escanear.',
+  'scanner.ready.title': 'Encuentre cámaras y grabadores',
+  'scanner.scan': 'Escanear',
+  'scanner.search': 'Buscar',
+  'scanner.search.clear': 'Borrar la búsqueda',
+  'scanner.search.hint': 'IP, modelo, serie o MAC',
+  'scanner.stop': 'Detener',
+  'scanner.tip.guest':
+    'El Wi-Fi de invitados no llega a los equipos. Conéctese a la red principal.',
+  'scanner.tip.ios':
+    'Compruebe en los ajustes del teléfono que esta app tiene permiso de Red local.',
+  'scanner.tip.onvif':
+    'Hikvision y otras marcas vienen con ONVIF desactivado. Deje SADP activado o active ONVIF en la cámara.',
+  'scanner.tip.poe':
+    'Las cámaras en los puertos PoE del grabador quedan fuera de alcance. Conéctelas al switch.',
+  'scanner.tip.power':
+    'Revise la alimentación y los cables. Una cámara tarda cerca de un minuto en arrancar.',
+  'scanner.tip.protocols': 'Active los tres protocolos.',
+  'scanner.tip.vlan':
+    'Para cámaras en otra VLAN, escriba sus direcciones en «Direcciones adicionales».',
+  'scanner.title': 'Escáner',
+  'scanner.unknownModel': 'Modelo desconocido',
+  'scanner.word.camera': 'Cámara',
+  'scanner.word.inferred': 'deducida',
+  'scanner.word.no': 'No',
+  'scanner.word.notes': 'Notas',
+  'scanner.word.other': 'Otro',
+  'scanner.word.recorder': 'Grabador',
+  'scanner.word.yes': 'Sí',
   'settings.about.affiliation':
     'Esta aplicación no está afiliada a ONVIF, Dahua, Hikvision, Xiongmai ni a ningún otro fabricante o titular de protocolos, ni cuenta con su respaldo. Los nombres pertenecen a sus titulares.',
   'settings.about.credits':
@@ -191,6 +347,33 @@ export const es: Catalogue = {
   'settings.units': 'Unidades',
   'settings.units.feet': 'Pies',
   'settings.units.metres': 'Metros',
+  'signIn.failure.certificate':
+    'El dispositivo solo ofrece ONVIF por HTTPS y no se logró una conexión segura. Lea los datos en su interfaz web.',
+  'signIn.failure.duplicateIp':
+    'Otro dispositivo tiene esta dirección, así que no se envió nada.',
+  'signIn.failure.noAnswer':
+    'El dispositivo no respondió. Revise la alimentación y el cable e inténtelo de nuevo.',
+  'signIn.failure.noService':
+    'El dispositivo no ofrece ONVIF. Actívelo en su interfaz web y vuelva a buscarlo.',
+  'signIn.failure.notOnWifi':
+    'Conéctese al mismo Wi-Fi que los equipos e inténtelo de nuevo.',
+  'signIn.failure.notUnderstood':
+    'El dispositivo no dio sus datos por ONVIF. Léalos en su interfaz web.',
+  'signIn.failure.otherDevice':
+    'Ahora responde otro dispositivo en esta dirección, así que no se guardó nada. Escanee de nuevo.',
+  'signIn.failure.refused':
+    'El dispositivo rechazó este acceso. Cámbielo antes de reintentar: unos pocos fallos bloquean una cámara hasta 30 minutos. Hikvision tiene usuarios ONVIF aparte.',
+  'signIn.intro':
+    'Escriba el acceso ONVIF de {ip}. Se prueba una vez y solo se guarda en este teléfono si funciona.',
+  'signIn.notSaved.text':
+    'Se leyeron los datos, pero el teléfono no guardó la contraseña. Se le pedirá la próxima vez.',
+  'signIn.notSaved.title': 'Contraseña no guardada',
+  'signIn.password': 'Contraseña',
+  'signIn.saved': 'Se ha rellenado la contraseña guardada.',
+  'signIn.submit': 'Entrar',
+  'signIn.title': 'Leer datos',
+  'signIn.username': 'Usuario',
+  'signIn.waiting': 'Consultando el dispositivo',
   'signature.clear': 'Empezar de nuevo',
   'signature.method': 'Firma',
   'signature.method.absent': 'Ausente',
@@ -215,4 +398,16 @@ export const es: Catalogue = {
   'tools.WarrantyLookup.detail':
     'Consulte un número de serie, escrito o escaneado',
   'tools.title': 'Herramientas',
+  'web.duplicate':
+    'Otro dispositivo tiene esta dirección, así que la página puede ser la suya. Desconecte uno antes de iniciar sesión o cambiar algo.',
+  'web.failed':
+    '{address} no se abrió. Puede que el dispositivo esté apagado, use otro puerto o exija HTTPS con un certificado en el que el teléfono no confía.',
+  'web.loading': 'Abriendo {address}',
+  'web.noAddress':
+    'El dispositivo aún no tiene dirección IP, así que no hay página que abrir. Revise el DHCP del router y vuelva a buscarlo.',
+  'web.openAnyway': 'Abrir de todos modos',
+  'web.outOfReach':
+    'El dispositivo está en otra subred y es probable que su página no se abra. En los ajustes de Wi-Fi del teléfono, ponga una dirección fija en la subred de {ip} y vuelva a buscarlo.',
+  'web.reload': 'Recargar',
+  'web.tryOther': 'Probar {address}',
 };

@@ -28,6 +28,28 @@ export const ru: Catalogue = {
   'common.retry': 'Повторить',
   'common.save': 'Сохранить',
   'common.unknown': 'Неизвестно',
+  'device.advertisedHost': 'Заявленный адрес',
+  'device.changeNetwork': 'Изменить настройки сети',
+  'device.copied': 'Скопировано',
+  'device.copy': 'Копировать',
+  'device.endpoint': 'Идентификатор ONVIF',
+  'device.identity': 'Об устройстве',
+  'device.inferred':
+    'MAC вычислен по идентификатору ONVIF. Сверьте его с этикеткой.',
+  'device.network': 'Сеть',
+  'device.portCheck': 'Проверить порты',
+  'device.rescan': 'Найти устройство заново',
+  'device.rescan.found': 'Устройство ответило с адреса {ip}.',
+  'device.rescan.silent':
+    'Устройство не ответило. Проверьте питание и кабель. Здесь показаны прежние данные.',
+  'device.signIn': 'Войти и прочитать данные',
+  'device.signIn.duplicate':
+    'Пока этот адрес есть у другого устройства, данные прочитать нельзя.',
+  'device.signIn.unreachable':
+    'Данные можно будет прочитать, когда телефон и устройство окажутся в одной подсети.',
+  'device.unlisted':
+    'Последний поиск не показал это устройство. Здесь показаны прежние данные.',
+  'device.web': 'Открыть веб-интерфейс',
   'forms.discard.confirm': 'Не сохранять',
   'forms.discard.keep': 'Продолжить правку',
   'forms.discard.title': 'Отменить изменения?',
@@ -140,6 +162,142 @@ export const ru: Catalogue = {
   'reports.type': 'Документ',
   'reports.type.acceptance': 'Акт приёмки',
   'reports.type.survey': 'Отчёт об обследовании',
+  'scanner.advice.duplicate':
+    'Этот адрес есть и у другого устройства. Отключите одно, задайте другому свободный адрес и повторите поиск.',
+  'scanner.advice.gatewayOutside':
+    'Устройству недоступны интернет и другие подсети. Укажите шлюзом адрес роутера.',
+  'scanner.advice.linkLocal':
+    'Устройство не получило адрес по DHCP и выбрало его само. Проверьте DHCP на роутере и перезапустите устройство.',
+  'scanner.advice.noAddress':
+    'Устройство ждёт адрес. Проверьте DHCP на роутере или задайте адрес утилитой производителя.',
+  'scanner.advice.notActivated':
+    'Пароль ещё не задан. Откройте веб-интерфейс и задайте его.',
+  'scanner.advice.otherSubnet':
+    'Устройство вне подсети телефона, часто на заводском адресе. Задайте телефону статический адрес в подсети устройства, затем смените адрес устройства.',
+  'scanner.advice.probableDuplicate':
+    'Похоже, с этого адреса отвечают два устройства, но не оба сообщили MAC. Отключите одно и повторите поиск, чтобы убедиться.',
+  'scanner.again': 'Искать снова',
+  'scanner.changes.added': 'Новое',
+  'scanner.changes.gone': 'Пропало с прошлого поиска',
+  'scanner.changes.moved': 'Прежний адрес: {ip}',
+  'scanner.changes.summary':
+    'С прошлого поиска: новых {added, number}, сменили адрес {moved, number}, пропали {gone, number}',
+  'scanner.count.all':
+    '{count, plural, one {# устройство} few {# устройства} other {# устройств}}',
+  'scanner.count.camera':
+    '{count, plural, one {# камера} few {# камеры} other {# камер}}',
+  'scanner.count.other': 'прочих: {count, number}',
+  'scanner.count.recorder':
+    '{count, plural, one {# регистратор} few {# регистратора} other {# регистраторов}}',
+  'scanner.count.unknown': 'тип неизвестен: {count, number}',
+  'scanner.csv.failed':
+    'Не удалось отправить список. Освободите место и повторите.',
+  'scanner.csv.share': 'Экспорт CSV',
+  'scanner.duplicates.certain': 'У устройств один IP-адрес: {addresses}',
+  'scanner.duplicates.probable':
+    'Вероятно, у устройств один IP-адрес: {addresses}',
+  'scanner.empty.title': 'Ни одно устройство не ответило',
+  'scanner.end.backgrounded':
+    'Поиск прервался, когда приложение свернули; список может быть неполным.',
+  'scanner.end.denied':
+    'Телефон не даёт приложению доступ к локальной сети. Разрешите его в настройках телефона.',
+  'scanner.end.failed':
+    'Поиск не смог использовать сеть. Отключите VPN и заново подключитесь к Wi-Fi.',
+  'scanner.end.notOnWifi':
+    'Через мобильную сеть поиск невозможен. Интернет в сети Wi-Fi не нужен.',
+  'scanner.end.notOnWifi.title':
+    'Подключитесь к той же сети Wi-Fi, что и оборудование',
+  'scanner.end.stopped':
+    'Поиск остановлен досрочно, список может быть неполным.',
+  'scanner.end.wifiLost':
+    'Во время поиска пропал Wi-Fi, список может быть неполным. Подключитесь снова.',
+  'scanner.field.activated': 'Активировано',
+  'scanner.field.dhcp': 'DHCP',
+  'scanner.field.firmware': 'Прошивка',
+  'scanner.field.gateway': 'Шлюз',
+  'scanner.field.httpPort': 'Порт HTTP',
+  'scanner.field.ip': 'IP-адрес',
+  'scanner.field.kind': 'Тип',
+  'scanner.field.mac': 'MAC',
+  'scanner.field.maker': 'Производитель',
+  'scanner.field.mask': 'Маска подсети',
+  'scanner.field.model': 'Модель',
+  'scanner.field.name': 'Имя',
+  'scanner.field.onvifPort': 'Порт ONVIF',
+  'scanner.field.protocols': 'Найдено по',
+  'scanner.field.serial': 'Серийный номер',
+  'scanner.field.tcpPort': 'Порт TCP',
+  'scanner.filter.all': 'Все',
+  'scanner.filter.label': 'Показать: {choice}',
+  'scanner.filter.none': 'Подходящих устройств нет',
+  'scanner.filter.reset': 'Показать все устройства',
+  'scanner.filter.shown': 'Показано {shown, number} из {total, number}',
+  'scanner.flag.duplicate': 'Конфликт IP',
+  'scanner.flag.gatewayOutside': 'Шлюз вне подсети',
+  'scanner.flag.linkLocal': 'Адрес link-local',
+  'scanner.flag.noAddress': 'Нет IP-адреса',
+  'scanner.flag.notActivated': 'Не активировано',
+  'scanner.flag.otherSubnet': 'Другая подсеть',
+  'scanner.flag.probableDuplicate': 'Вероятен конфликт IP',
+  'scanner.listening': 'Идёт поиск устройств',
+  'scanner.notice.deviceLimit':
+    'Предел списка — {max, number} устройств. Чтобы увидеть остальные, ищите по одному протоколу.',
+  'scanner.notice.multicastRefused':
+    'Телефон запретил мультикаст, поэтому адреса опрошены по очереди. Устройства из других подсетей не видны, пока вы не введёте их в поле «Дополнительные адреса».',
+  'scanner.notice.partlySwept':
+    'Сеть большая, поэтому по очереди опрошены только адреса {range}. Если устройства нет, введите его в поле «Дополнительные адреса».',
+  'scanner.notice.portBusy':
+    'Порт {protocol} занят другим приложением, устройства из других подсетей могут отсутствовать. Закройте другие приложения для камер.',
+  'scanner.notice.protocolFailed':
+    '{protocol} не запустился, его устройства могут отсутствовать. Закройте другие приложения для камер и отключите VPN.',
+  'scanner.notice.sweepUnfinished':
+    'Опрошено адресов: только {swept, number} из {total, number}. Увеличьте время поиска.',
+  'scanner.options.lastProtocol': 'Хотя бы один протокол остаётся включённым.',
+  'scanner.options.longer': 'Увеличить время поиска',
+  'scanner.options.protocol': 'Искать по {protocol}',
+  'scanner.options.protocols': 'Протоколы',
+  'scanner.options.seconds': '{seconds, number} с',
+  'scanner.options.short': 'Параметры',
+  'scanner.options.shorter': 'Уменьшить время поиска',
+  'scanner.options.window': 'Время поиска',
+  'scanner.progress': 'Найдено: {count, number}, осталось {seconds, number} с',
+  'scanner.range.hint':
+    'Для камер в маршрутизируемой VLAN: один адрес, {block} или {span}.',
+  'scanner.range.label': 'Дополнительные адреса',
+  'scanner.range.notAnAddress': 'Введите один адрес, {block} или {span}.',
+  'scanner.range.notPrivate':
+    'Искать можно только по частным адресам, например {block}.',
+  'scanner.range.tooLarge':
+    'Число адресов — не больше {max, number} (сеть /22).',
+  'scanner.ready.text': 'Подключитесь к Wi-Fi объекта и нажмите «Искать».',
+  'scanner.ready.title': 'Найдите камеры и регистраторы',
+  'scanner.scan': 'Искать',
+  'scanner.search': 'Поиск в списке',
+  'scanner.search.clear': 'Очистить поиск',
+  'scanner.search.hint': 'IP, модель, серийный №, MAC',
+  'scanner.stop': 'Стоп',
+  'scanner.tip.guest':
+    'Из гостевой сети Wi-Fi оборудование недоступно. Подключитесь к основной.',
+  'scanner.tip.ios':
+    'Проверьте в настройках телефона, что приложению разрешена «Локальная сеть».',
+  'scanner.tip.onvif':
+    'У Hikvision и некоторых других марок ONVIF с завода выключен. Оставьте SADP включённым или включите ONVIF в камере.',
+  'scanner.tip.poe':
+    'Камеры на PoE-портах самого регистратора недоступны. Подключите их к коммутатору.',
+  'scanner.tip.power':
+    'Проверьте питание и кабели. Камера запускается около минуты.',
+  'scanner.tip.protocols': 'Включите все три протокола.',
+  'scanner.tip.vlan':
+    'Адреса камер из другой VLAN введите в поле «Дополнительные адреса».',
+  'scanner.title': 'Поиск',
+  'scanner.unknownModel': 'Модель неизвестна',
+  'scanner.word.camera': 'Камера',
+  'scanner.word.inferred': 'вычислен',
+  'scanner.word.no': 'Нет',
+  'scanner.word.notes': 'Примечания',
+  'scanner.word.other': 'Другое',
+  'scanner.word.recorder': 'Регистратор',
+  'scanner.word.yes': 'Да',
   'settings.about.affiliation':
     'Приложение не связано с ONVIF, Dahua, Hikvision, Xiongmai и другими производителями или владельцами протоколов и не одобрено ими. Названия принадлежат их владельцам.',
   'settings.about.credits':
@@ -187,6 +345,33 @@ export const ru: Catalogue = {
   'settings.units': 'Единицы',
   'settings.units.feet': 'Футы',
   'settings.units.metres': 'Метры',
+  'signIn.failure.certificate':
+    'Устройство предлагает ONVIF только по HTTPS, а защищённое соединение не установилось. Посмотрите данные в веб-интерфейсе.',
+  'signIn.failure.duplicateIp':
+    'Этот адрес есть и у другого устройства, поэтому ничего не отправлено.',
+  'signIn.failure.noAnswer':
+    'Устройство не ответило. Проверьте питание и кабель и повторите.',
+  'signIn.failure.noService':
+    'У устройства нет службы ONVIF. Включите ONVIF в веб-интерфейсе и найдите устройство заново.',
+  'signIn.failure.notOnWifi':
+    'Подключитесь к той же сети Wi-Fi, что и оборудование, и повторите.',
+  'signIn.failure.notUnderstood':
+    'Устройство не сообщило данные по ONVIF. Посмотрите их в веб-интерфейсе.',
+  'signIn.failure.otherDevice':
+    'По этому адресу теперь отвечает другое устройство, ничего не сохранено. Повторите поиск.',
+  'signIn.failure.refused':
+    'Устройство отклонило эти данные. Измените их перед новой попыткой: несколько ошибок блокируют камеру на срок до 30 минут. У Hikvision пользователи ONVIF заводятся отдельно.',
+  'signIn.intro':
+    'Введите логин и пароль ONVIF для {ip}. Они проверяются один раз и сохраняются на этом телефоне, только если подошли.',
+  'signIn.notSaved.text':
+    'Данные прочитаны, но телефон не сохранил пароль. В следующий раз его придётся ввести снова.',
+  'signIn.notSaved.title': 'Пароль не сохранён',
+  'signIn.password': 'Пароль',
+  'signIn.saved': 'Подставлен сохранённый пароль.',
+  'signIn.submit': 'Войти',
+  'signIn.title': 'Вход',
+  'signIn.username': 'Имя пользователя',
+  'signIn.waiting': 'Запрос к устройству',
   'signature.clear': 'Начать заново',
   'signature.method': 'Подпись',
   'signature.method.absent': 'Отсутствует',
@@ -209,4 +394,16 @@ export const ru: Catalogue = {
   'tools.WarrantyLookup.detail':
     'Проверка по серийному номеру: введите или отсканируйте',
   'tools.title': 'Инструменты',
+  'web.duplicate':
+    'Этот адрес есть и у другого устройства, поэтому может открыться его страница. Отключите одно из них, прежде чем входить или что-то менять.',
+  'web.failed':
+    '{address} не открылся. Возможно, устройство выключено, использует другой порт или требует HTTPS с сертификатом, которому телефон не доверяет.',
+  'web.loading': 'Открывается {address}',
+  'web.noAddress':
+    'У устройства ещё нет IP-адреса, открывать нечего. Проверьте DHCP на роутере и найдите устройство заново.',
+  'web.openAnyway': 'Всё равно открыть',
+  'web.outOfReach':
+    'Устройство в другой подсети, его страница вряд ли откроется. В настройках Wi-Fi телефона задайте статический адрес в одной подсети с {ip}, затем найдите устройство заново.',
+  'web.reload': 'Обновить',
+  'web.tryOther': 'Попробовать {address}',
 };

@@ -29,6 +29,28 @@ export const tr: Catalogue = {
   'common.retry': 'Yeniden dene',
   'common.save': 'Kaydet',
   'common.unknown': 'Bilinmiyor',
+  'device.advertisedHost': 'Bildirdiği adres',
+  'device.changeNetwork': 'Ağ ayarlarını değiştir',
+  'device.copied': 'Kopyalandı',
+  'device.copy': 'Kopyala',
+  'device.endpoint': 'ONVIF uç noktası',
+  'device.identity': 'Kimlik',
+  'device.inferred':
+    'MAC, ONVIF uç noktasından çıkarıldı. Etiketle karşılaştırın.',
+  'device.network': 'Ağ',
+  'device.portCheck': 'Port kontrolü',
+  'device.rescan': 'Bu cihazı yeniden tara',
+  'device.rescan.found': 'Cihaz {ip} adresinden yanıt verdi.',
+  'device.rescan.silent':
+    'Cihaz yanıt vermedi. Gücünü ve kablosunu kontrol edin. Buradaki bilgiler öncesine aittir.',
+  'device.signIn': 'Ayrıntılar için oturum aç',
+  'device.signIn.duplicate':
+    'Bu adresi başka bir cihaz da kullanırken ayrıntılar okunamaz.',
+  'device.signIn.unreachable':
+    'Telefon ve cihaz aynı alt ağda olduğunda ayrıntılar okunabilir.',
+  'device.unlisted':
+    'Son tarama bu cihazı listelemedi. Buradaki bilgiler öncesine aittir.',
+  'device.web': 'Web arayüzünü aç',
   'forms.discard.confirm': 'Değişiklikleri sil',
   'forms.discard.keep': 'Düzenlemeye devam et',
   'forms.discard.title': 'Değişiklikler silinsin mi?',
@@ -140,6 +162,139 @@ export const tr: Catalogue = {
   'reports.type': 'Belge',
   'reports.type.acceptance': 'Kabul tutanağı',
   'reports.type.survey': 'Keşif raporu',
+  'scanner.advice.duplicate':
+    'Bu adresi başka bir cihaz da kullanıyor. Birini çıkarın, diğerine boş bir adres verin ve yeniden tarayın.',
+  'scanner.advice.gatewayOutside':
+    'İnternete veya diğer alt ağlara erişemez. Ağ geçidini yönlendiricinin adresi yapın.',
+  'scanner.advice.linkLocal':
+    'DHCP’den adres alamadı ve kendisi bir adres seçti. Yönlendiricinin DHCP’sini kontrol edip cihazı yeniden başlatın.',
+  'scanner.advice.noAddress':
+    'Adres bekliyor. Yönlendiricinin DHCP’sini kontrol edin veya üreticinin aracıyla adres verin.',
+  'scanner.advice.notActivated':
+    'Henüz parolası yok. Web arayüzünü açıp bir parola belirleyin.',
+  'scanner.advice.otherSubnet':
+    'Telefonun alt ağının dışında; çoğunlukla fabrika adresindedir. Telefona cihazın alt ağında sabit bir adres verin, ardından cihazın adresini değiştirin.',
+  'scanner.advice.probableDuplicate':
+    'Bu adresten iki cihaz yanıt veriyor gibi, ancak ikisi birden MAC bildirmedi. Emin olmak için birini çıkarıp yeniden tarayın.',
+  'scanner.again': 'Yeniden tara',
+  'scanner.changes.added': 'Yeni',
+  'scanner.changes.gone': 'Son taramadan beri kayıp',
+  'scanner.changes.moved': 'Önceki adres: {ip}',
+  'scanner.changes.summary':
+    'Son taramadan beri: {added, number} yeni, {moved, number} taşınan, {gone, number} kaybolan',
+  'scanner.count.all': '{count, plural, one {# cihaz} other {# cihaz}}',
+  'scanner.count.camera': '{count, plural, one {# kamera} other {# kamera}}',
+  'scanner.count.other': '{count, number} diğer',
+  'scanner.count.recorder':
+    '{count, plural, one {# kayıt cihazı} other {# kayıt cihazı}}',
+  'scanner.count.unknown': '{count, number} türü bilinmeyen',
+  'scanner.csv.failed': 'Liste paylaşılamadı. Biraz yer açıp yeniden deneyin.',
+  'scanner.csv.share': 'CSV paylaş',
+  'scanner.duplicates.certain':
+    'Cihazlar aynı IP adresini kullanıyor: {addresses}',
+  'scanner.duplicates.probable':
+    'Cihazlar muhtemelen aynı IP adresini kullanıyor: {addresses}',
+  'scanner.empty.title': 'Hiçbir cihaz yanıt vermedi',
+  'scanner.end.backgrounded':
+    'Uygulama ekrandan çıkınca tarama sona erdi; eksik cihaz olabilir.',
+  'scanner.end.denied':
+    'Telefon bu uygulamanın yerel ağı kullanmasına izin vermiyor. Telefon ayarlarından izin verin.',
+  'scanner.end.failed':
+    'Tarama ağı kullanamadı. VPN varsa kapatın ve Wi-Fi’ye yeniden bağlanın.',
+  'scanner.end.notOnWifi':
+    'Mobil veriyle tarama yapılamaz. Wi-Fi’de internet olması gerekmez.',
+  'scanner.end.notOnWifi.title': 'Cihazlarla aynı Wi-Fi ağına bağlanın',
+  'scanner.end.stopped': 'Tarama erken durduruldu; eksik cihaz olabilir.',
+  'scanner.end.wifiLost':
+    'Tarama sırasında Wi-Fi koptu; eksik cihaz olabilir. Yeniden bağlanın.',
+  'scanner.field.activated': 'Etkinleştirildi',
+  'scanner.field.dhcp': 'DHCP',
+  'scanner.field.firmware': 'Yazılım sürümü',
+  'scanner.field.gateway': 'Ağ geçidi',
+  'scanner.field.httpPort': 'HTTP portu',
+  'scanner.field.ip': 'IP adresi',
+  'scanner.field.kind': 'Tür',
+  'scanner.field.mac': 'MAC',
+  'scanner.field.maker': 'Üretici',
+  'scanner.field.mask': 'Alt ağ maskesi',
+  'scanner.field.model': 'Model',
+  'scanner.field.name': 'Ad',
+  'scanner.field.onvifPort': 'ONVIF portu',
+  'scanner.field.protocols': 'Bulan protokol',
+  'scanner.field.serial': 'Seri numarası',
+  'scanner.field.tcpPort': 'TCP portu',
+  'scanner.filter.all': 'Tümü',
+  'scanner.filter.label': 'Göster: {choice}',
+  'scanner.filter.none': 'Eşleşen cihaz yok',
+  'scanner.filter.reset': 'Tüm cihazları göster',
+  'scanner.filter.shown': 'Gösterilen: {shown, number} / {total, number}',
+  'scanner.flag.duplicate': 'IP çakışması',
+  'scanner.flag.gatewayOutside': 'Ağ geçidi alt ağın dışında',
+  'scanner.flag.linkLocal': 'Link-local adres',
+  'scanner.flag.noAddress': 'IP adresi yok',
+  'scanner.flag.notActivated': 'Etkinleştirilmemiş',
+  'scanner.flag.otherSubnet': 'Başka alt ağ',
+  'scanner.flag.probableDuplicate': 'Olası IP çakışması',
+  'scanner.listening': 'Cihazlar aranıyor',
+  'scanner.notice.deviceLimit':
+    'Liste {max, number} cihazda durur. Diğerlerini görmek için protokolleri tek tek tarayın.',
+  'scanner.notice.multicastRefused':
+    'Telefon çoklu yayını reddetti; adresler tek tek soruldu. Diğer alt ağlardaki cihazlar, “Ek adresler” alanına girilmedikçe görünmez.',
+  'scanner.notice.partlySwept':
+    'Bu ağ büyük olduğundan yalnızca {range} tek tek soruldu. Eksik cihaz varsa “Ek adresler” alanına girin.',
+  'scanner.notice.portBusy':
+    '{protocol} portunu başka bir uygulama kullanıyor; diğer alt ağlardaki cihazlar eksik olabilir. Diğer kamera uygulamalarını kapatın.',
+  'scanner.notice.protocolFailed':
+    '{protocol} çalışamadı; cihazları eksik olabilir. Diğer kamera uygulamalarını ve varsa VPN’i kapatın.',
+  'scanner.notice.sweepUnfinished':
+    'Süre içinde {total, number} adresten yalnızca {swept, number} tanesi soruldu. Daha uzun bir tarama süresi seçin.',
+  'scanner.options.lastProtocol': 'En az bir protokol açık kalır.',
+  'scanner.options.longer': 'Tarama süresini uzat',
+  'scanner.options.protocol': '{protocol} ile tara',
+  'scanner.options.protocols': 'Protokoller',
+  'scanner.options.seconds': '{seconds, number} sn',
+  'scanner.options.short': 'Seçenekler',
+  'scanner.options.shorter': 'Tarama süresini kısalt',
+  'scanner.options.window': 'Tarama süresi',
+  'scanner.progress':
+    'Taranıyor: {count, number} bulundu, {seconds, number} sn kaldı',
+  'scanner.range.hint':
+    'Yönlendirilen bir VLAN’daki kameralar için: tek adres, {block} veya {span}.',
+  'scanner.range.label': 'Ek adresler',
+  'scanner.range.notAnAddress': 'Tek adres, {block} veya {span} girin.',
+  'scanner.range.notPrivate':
+    'Yalnızca {block} gibi özel adresler taranabilir.',
+  'scanner.range.tooLarge': 'En çok {max, number} adres (bir /22) girin.',
+  'scanner.ready.text':
+    'Sahanın Wi-Fi ağına bağlanın, ardından Tara’ya dokunun.',
+  'scanner.ready.title': 'Kameraları ve kayıt cihazlarını bulun',
+  'scanner.scan': 'Tara',
+  'scanner.search': 'Ara',
+  'scanner.search.clear': 'Aramayı temizle',
+  'scanner.search.hint': 'IP, model, seri no veya MAC',
+  'scanner.stop': 'Durdur',
+  'scanner.tip.guest':
+    'Misafir Wi-Fi ağı cihazlara erişemez. Ana ağa bağlanın.',
+  'scanner.tip.ios':
+    'Telefon ayarlarında bu uygulamaya Yerel Ağ izni verildiğini kontrol edin.',
+  'scanner.tip.onvif':
+    'Hikvision ve bazı başka markalar ONVIF kapalı gelir. SADP’yi açık tutun veya kamerada ONVIF’i açın.',
+  'scanner.tip.poe':
+    'Kayıt cihazının kendi PoE portlarındaki kameralara erişilemez. Onları switch’e takın.',
+  'scanner.tip.power':
+    'Gücü ve kabloları kontrol edin. Bir kameranın açılması yaklaşık bir dakika sürer.',
+  'scanner.tip.protocols': 'Üç protokolü de açın.',
+  'scanner.tip.vlan':
+    'Başka bir VLAN’daki kameraların adreslerini “Ek adresler” alanına girin.',
+  'scanner.title': 'Tarayıcı',
+  'scanner.unknownModel': 'Model bilinmiyor',
+  'scanner.word.camera': 'Kamera',
+  'scanner.word.inferred': 'tahmini',
+  'scanner.word.no': 'Hayır',
+  'scanner.word.notes': 'Notlar',
+  'scanner.word.other': 'Diğer',
+  'scanner.word.recorder': 'Kayıt cihazı',
+  'scanner.word.yes': 'Evet',
   'settings.about.affiliation':
     'Bu uygulama ONVIF, Dahua, Hikvision, Xiongmai veya başka bir üretici ya da protokol sahibiyle bağlantılı değildir ve onlarca onaylanmamıştır. Adlar sahiplerine aittir.',
   'settings.about.credits':
@@ -187,6 +342,33 @@ export const tr: Catalogue = {
   'settings.units': 'Birimler',
   'settings.units.feet': 'Fit',
   'settings.units.metres': 'Metre',
+  'signIn.failure.certificate':
+    'Cihaz ONVIF’i yalnızca HTTPS üzerinden sunuyor ve güvenli bağlantı kurulamadı. Ayrıntıları web arayüzünden okuyun.',
+  'signIn.failure.duplicateIp':
+    'Bu adresi başka bir cihaz da kullandığı için hiçbir şey gönderilmedi.',
+  'signIn.failure.noAnswer':
+    'Cihaz yanıt vermedi. Gücünü ve kablosunu kontrol edip yeniden deneyin.',
+  'signIn.failure.noService':
+    'Cihaz ONVIF hizmeti sunmuyor. Web arayüzünden ONVIF’i açıp cihazı yeniden tarayın.',
+  'signIn.failure.notOnWifi':
+    'Cihazlarla aynı Wi-Fi ağına bağlanıp yeniden deneyin.',
+  'signIn.failure.notUnderstood':
+    'Cihaz ayrıntılarını ONVIF üzerinden vermedi. Web arayüzünden okuyun.',
+  'signIn.failure.otherDevice':
+    'Bu adreste artık başka bir cihaz yanıt veriyor; hiçbir şey saklanmadı. Yeniden tarayın.',
+  'signIn.failure.refused':
+    'Cihaz bu girişi reddetti. Yeniden denemeden önce değiştirin: birkaç yanlış deneme kamerayı 30 dakikaya kadar kilitler. Hikvision’da ONVIF kullanıcıları ayrıdır.',
+  'signIn.intro':
+    '{ip} cihazının ONVIF giriş bilgilerini girin. Bir kez denenir ve yalnızca doğruysa bu telefonda saklanır.',
+  'signIn.notSaved.text':
+    'Ayrıntılar okundu, ancak telefon parolayı saklamadı. Bir dahaki sefere yeniden sorulacak.',
+  'signIn.notSaved.title': 'Parola kaydedilmedi',
+  'signIn.password': 'Parola',
+  'signIn.saved': 'Kayıtlı parola dolduruldu.',
+  'signIn.submit': 'Oturum aç',
+  'signIn.title': 'Ayrıntılar',
+  'signIn.username': 'Kullanıcı adı',
+  'signIn.waiting': 'Cihaza soruluyor',
   'signature.clear': 'Baştan başla',
   'signature.method': 'İmza',
   'signature.method.absent': 'Hazır değil',
@@ -210,4 +392,16 @@ export const tr: Catalogue = {
   'tools.WarrantyLookup.detail':
     'Yazılan veya taranan seri numarasını sorgulayın',
   'tools.title': 'Araçlar',
+  'web.duplicate':
+    'Bu adresi başka bir cihaz da kullanıyor; açılan sayfa diğerine ait olabilir. Oturum açmadan veya bir şey değiştirmeden önce birini çıkarın.',
+  'web.failed':
+    '{address} açılmadı. Cihaz kapalı olabilir, başka bir port kullanıyor veya telefonun güvenmediği bir sertifikayla HTTPS istiyor olabilir.',
+  'web.loading': '{address} açılıyor',
+  'web.noAddress':
+    'Cihazın henüz IP adresi yok; açılacak bir sayfası da yok. Yönlendiricinin DHCP’sini kontrol edip cihazı yeniden tarayın.',
+  'web.openAnyway': 'Yine de aç',
+  'web.outOfReach':
+    'Cihaz başka bir alt ağda; sayfası büyük olasılıkla açılmaz. Telefonun Wi-Fi ayarlarında {ip} ile aynı alt ağda sabit bir adres belirleyin, ardından cihazı yeniden tarayın.',
+  'web.reload': 'Yenile',
+  'web.tryOther': '{address} adresini dene',
 };
