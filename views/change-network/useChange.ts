@@ -1,0 +1,69 @@
+import {useEffect, useRef, useState} from 'react';
+import type {
+  ChangeAttempt,
+  ChangeRequest,
+} from '../../devices/readdress/changeNetwork';
+import type {ChangeCheck} from '../../devices/readdress/checkChange';
+import type {Stop} from '../../devices/readdress/stop';
+import {useAppDispatch} from '../../store/hooks';
+import {confirmChange, sendChange} from '../../store/networkChange';
+
+export type Stage =
+  | {page: 'form'}
+  | {page: 'review' | 'sending' | 'checking'; request: ChangeRequest}
+  /** Nothing was written. */
+  | {page: 'stopped'; request: ChangeRequest; stop: Stop}
+  | {
+      page: 'checked';
+      request: ChangeRequest;
+      attempt: ChangeAttempt;
+      check: ChangeCheck;
+    };
+
+/** Takes a change from the form to its outcome. */
+export const useChange = () => {
+  const dispatch = useAppDispatch();
+  const [stage, setStage] = useState<Stage>({page: 'form'});
+  const running = useRef<AbortController>(undefined);
+  const abort = () => running.current?.abort();
+  useEffect(() => abort, []);
+
+  /** One at a time, so that a double tap sends one login. */
+  const run = async (work: (signal: AbortSignal) => Promise<void>) => {
+    if (!running.current) {
+      running.current = new AbortController();
+      await work(running.current.signal).finally(
+        () => (running.current = undefined),
+      );
+    }
+  };
+
+  const look = async (
+    request: ChangeRequest,
+    attempt: ChangeAttempt,
+    signal: AbortSignal,
+  ) => {
+    setStage({page: 'checking', request});
+    const check = await dispatch(confirmChange({...request, signal}, attempt));
+    setStage({page: 'checked', request, attempt, check});
+  };
+
+  return {
+    stage,
+    abort,
+    edit: () => setStage({page: 'form'}),
+    review: (request: ChangeRequest) => setStage({page: 'review', request}),
+    send: (request: ChangeRequest) =>
+      run(async signal => {
+        setStage({page: 'sending', request});
+        const attempt = await dispatch(sendChange({...request, signal}));
+        if (attempt.stop && attempt.writes === 0) {
+          setStage({page: 'stopped', request, stop: attempt.stop});
+        } else {
+          await look(request, attempt, signal);
+        }
+      }),
+    lookAgain: (request: ChangeRequest, attempt: ChangeAttempt) =>
+      run(signal => look(request, attempt, signal)),
+  };
+};
