@@ -22,8 +22,8 @@ export const Tools: FC = () => {
           <ListRow
             key={name}
             icon={icon}
-            title={t(messages[name])}
-            detail={t(messages[`${name}.detail`])}
+            title={t(messages[`name.${name}`])}
+            detail={t(messages[`detail.${name}`])}
             onPress={() => navigation.push(name)}
           />
         ))}

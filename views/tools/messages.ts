@@ -2,11 +2,11 @@ import {scopedMessages} from '../../helpers/messages';
 
 export const messages = scopedMessages('tools', {
   title: 'Tools',
-  PortChecker: 'Port checker',
-  'PortChecker.detail': 'See which ports of a site or device are open',
-  StorageCalculator: 'Storage calculator',
-  'StorageCalculator.detail':
+  'name.PortChecker': 'Port checker',
+  'detail.PortChecker': 'See which ports of a site or device are open',
+  'name.StorageCalculator': 'Storage calculator',
+  'detail.StorageCalculator':
     'The disk for so many days, or the days on a disk',
-  WarrantyLookup: 'Warranty',
-  'WarrantyLookup.detail': 'Look up a serial number, typed or scanned',
+  'name.WarrantyLookup': 'Warranty',
+  'detail.WarrantyLookup': 'Look up a serial number, typed or scanned',
 });

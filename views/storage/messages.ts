@@ -1,0 +1,50 @@
+import {scopedMessages} from '../../helpers/messages';
+
+export const messages = scopedMessages('storage', {
+  title: 'Storage calculator',
+  mode: 'Work out',
+  'mode.disk': 'Disk size',
+  'mode.days': 'Retention',
+  'given.days': 'Days to keep',
+  'given.diskTb': 'Disk size (TB)',
+  groups: 'Camera groups',
+  add: 'Add group',
+  'empty.title': 'Add your first group',
+  'empty.text':
+    'A group is any number of cameras that record with the same settings.',
+  'delete.title': 'Delete “{name}”?',
+  'delete.button': 'Delete group',
+  'result.disk': 'Disk needed',
+  'result.days': 'The disk keeps',
+  estimate: 'Estimate',
+  worst: 'All motion',
+  perDay: 'Per day',
+  recordings: 'Recordings',
+  dayCount: '{count, plural, =0 {Less than a day} one {# day} other {# days}}',
+  group: 'Group',
+  rounding:
+    'Disks are rounded up and days down. 1 TB is 1,000 GB, as disks are sold; a recorder shows about 9% less for the same disk.',
+  typical:
+    'Suggested bitrates are typical figures, not a maker’s. Enter the camera’s own for a firm result.',
+  'form.new': 'New group',
+  'form.edit': 'Edit group',
+  defaultName: 'Group {number}',
+  name: 'Name',
+  channels: 'Channels',
+  standard: 'Video standard',
+  codec: 'Codec',
+  'codec.hint':
+    'The smart codecs, marked +, lower the suggested bitrate by 40%.',
+  resolution: 'Resolution',
+  fps: 'Frame rate (fps)',
+  'fps.hint': '{standard} allows up to {max}.',
+  motion: 'Motion',
+  'motion.hint':
+    'Counts {percent}% of the bitrate. Choose High for a constant bitrate.',
+  'motion.low': 'Low',
+  'motion.medium': 'Medium',
+  'motion.high': 'High',
+  suggested: 'Suggested bitrate',
+  override: 'Own bitrate (kbps)',
+  'override.hint': 'Per camera. Leave it empty to use the suggested one.',
+});
