@@ -994,13 +994,13 @@ export const en = {
     'Your settings are still being read. They will replace any that you change now.',
   'storageNotice.unreadable':
     'The phone could not read your settings. They are left as they are, and changes to them are not saved.',
-  'tools.PortChecker': 'Port checker',
-  'tools.PortChecker.detail': 'See which ports of a site or device are open',
-  'tools.StorageCalculator': 'Storage calculator',
-  'tools.StorageCalculator.detail':
+  'tools.detail.PortChecker': 'See which ports of a site or device are open',
+  'tools.detail.StorageCalculator':
     'The disk for so many days, or the days on a disk',
-  'tools.WarrantyLookup': 'Warranty',
-  'tools.WarrantyLookup.detail': 'Look up a serial number, typed or scanned',
+  'tools.detail.WarrantyLookup': 'Look up a serial number, typed or scanned',
+  'tools.name.PortChecker': 'Port checker',
+  'tools.name.StorageCalculator': 'Storage calculator',
+  'tools.name.WarrantyLookup': 'Warranty',
   'tools.title': 'Tools',
   'unit.firmware': 'Firmware',
   'unit.fromNetwork': 'From network',
