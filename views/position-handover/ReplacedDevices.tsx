@@ -1,0 +1,56 @@
+import type {FC} from 'react';
+import {useDialogs} from '../../components/dialogs';
+import {Block, Rows} from '../../components/layout';
+import {common} from '../../components/messages';
+import {SwipeRow} from '../../components/SwipeRow';
+import type {Replacement} from '../../domain/job';
+import {shownMoment, useTranslate} from '../../helpers/locale';
+import {useJobFile} from '../../store/jobs';
+import {identifierLines} from '../unit/unitWords';
+import {useHandoverEdit} from '../unit/useHandoverEdit';
+import {messages} from './messages';
+
+export const ReplacedDevices: FC<{jobId: string; pointId: string}> = ({
+  jobId,
+  pointId,
+}) => {
+  const t = useTranslate();
+  const {confirm} = useDialogs();
+  const edit = useHandoverEdit(jobId);
+  const replaced = useJobFile(jobId).replacements.filter(
+    old => old.pointId === pointId,
+  );
+
+  const remove = async (old: Replacement) => {
+    const wanted = await confirm({
+      title: t(messages['replaced.delete']),
+      confirm: t(common.delete),
+      destructive: true,
+    });
+    if (wanted) {
+      await edit(draft => {
+        draft.replacements = draft.replacements.filter(({id}) => id !== old.id);
+      });
+    }
+  };
+
+  return (
+    replaced.length > 0 && (
+      <Block header={t(messages.replaced)}>
+        <Rows>
+          {replaced.map(old => (
+            <SwipeRow
+              key={old.id}
+              title={
+                identifierLines(old.oldSerial ?? old.oldMac ?? old.oldModel) ||
+                t(common.unknown)
+              }
+              detail={`${shownMoment(old.at)}\n${old.reason}`}
+              onDelete={() => remove(old)}
+            />
+          ))}
+        </Rows>
+      </Block>
+    )
+  );
+};
