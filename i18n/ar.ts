@@ -53,6 +53,134 @@ export const ar: Catalogue = {
   'app.tab.scanner': 'الفحص',
   'app.tab.settings': 'الإعدادات',
   'app.tab.tools': 'الأدوات',
+  'changeNetwork.after': 'بعد',
+  'changeNetwork.backToForm': 'العودة إلى النموذج',
+  'changeNetwork.before': 'قبل',
+  'changeNetwork.checking': 'أُرسل ولم يتأكد بعد. جارٍ البحث عن الجهاز…',
+  'changeNetwork.close': 'إغلاق',
+  'changeNetwork.code': 'رمز الجهاز: {code}',
+  'changeNetwork.confirm': 'تأكيد',
+  'changeNetwork.dhcpGoesOff':
+    'سيتوقف DHCP، فيحتفظ الجهاز بهذا العنوان حتى يغيّره أحد.',
+  'changeNetwork.done': 'تم',
+  'changeNetwork.hiddenPort':
+    'لا يُظهر الفحص منفذ TCP لهذا الجهاز. بعد الفحص التالي لن يمكن تغييره إلا من واجهة الويب.',
+  'changeNetwork.ip.hint':
+    'اختر عنوانًا لا يوزّعه الموجّه. تتم مقارنته بأجهزة الفحص فقط.',
+  'changeNetwork.kept': 'بلا تغيير',
+  'changeNetwork.leavesSubnet':
+    'العنوان الجديد خارج الشبكة الفرعية للهاتف ({subnet}). قد لا يصل الهاتف إلى الجهاز بعد ذلك ولا يتمكن من التراجع.',
+  'changeNetwork.login': 'بيانات دخول الجهاز',
+  'changeNetwork.lookAgain': 'البحث مجددًا',
+  'changeNetwork.now': 'الآن',
+  'changeNetwork.off': 'متوقف',
+  'changeNetwork.on': 'مفعّل',
+  'changeNetwork.onlyXiongmai':
+    'لم يُعثر على هذا الجهاز عبر DHIP، فلا يمكن تغييره هنا إلا إذا كان يعمل ببرنامج Xiongmai. يتبيّن ذلك بعد التأكيد.',
+  'changeNetwork.openWeb': 'فتح واجهة الويب',
+  'changeNetwork.password': 'كلمة المرور',
+  'changeNetwork.password.hint':
+    'تُرسَل مرة واحدة بعد التأكيد. قد تقفل كلمات المرور الخاطئة الجهاز 30 دقيقة.',
+  'changeNetwork.password.refused':
+    'رفض الجهاز بيانات الدخول هذه. اكتبها من جديد قبل محاولة أخرى.',
+  'changeNetwork.port.hint': 'اتركه فارغًا للإبقاء على قيمة الجهاز.',
+  'changeNetwork.problem.broadcast': 'هذا عنوان البث للشبكة الفرعية.',
+  'changeNetwork.problem.brokenMask':
+    'يجب أن تكون آحاد القناع متصلة. القناع المعتاد هو {example}.',
+  'changeNetwork.problem.gateway': 'هذا عنوان البوابة.',
+  'changeNetwork.problem.maskSize':
+    'هذا القناع لا يكوّن شبكة فرعية صالحة. القناع المعتاد هو {example}.',
+  'changeNetwork.problem.network': 'هذا عنوان الشبكة الفرعية نفسها.',
+  'changeNetwork.problem.outsideSubnet':
+    'يجب أن تكون البوابة ضمن الشبكة الفرعية للعنوان الجديد.',
+  'changeNetwork.problem.phone': 'هذا عنوان الهاتف نفسه.',
+  'changeNetwork.problem.portInUse':
+    'هذا المنفذ لخدمة أخرى في الجهاز. اختر منفذًا آخر.',
+  'changeNetwork.problem.reserved': 'هذا العنوان محجوز ولا يمكن إعطاؤه لجهاز.',
+  'changeNetwork.problem.taken': 'هذا العنوان لجهاز آخر في الفحص.',
+  'changeNetwork.review': 'مراجعة',
+  'changeNetwork.rightDevice': 'هذا هو الجهاز الصحيح',
+  'changeNetwork.sending': 'جارٍ الإرسال إلى الجهاز…',
+  'changeNetwork.setting.dhcp': 'DHCP',
+  'changeNetwork.setting.gateway': 'البوابة',
+  'changeNetwork.setting.httpPort': 'منفذ HTTP',
+  'changeNetwork.setting.ip': 'عنوان IP',
+  'changeNetwork.setting.mask': 'قناع الشبكة',
+  'changeNetwork.setting.tcpPort': 'منفذ TCP',
+  'changeNetwork.sharedIp':
+    'يحمل جهاز آخر العنوان {ip} أيضًا وقد يرد بدلًا من هذا. عندها لا يتغيّر شيء: افصل الجهاز الآخر وحاول مجددًا.',
+  'changeNetwork.staysOnSubnet': 'العنوان الجديد ضمن الشبكة الفرعية للهاتف.',
+  'changeNetwork.stillShared': 'يرد جهاز آخر أيضًا على العنوان {ip}.',
+  'changeNetwork.stop': 'إيقاف',
+  'changeNetwork.stop.busy': 'هذا المستخدم مسجّل الدخول بالفعل',
+  'changeNetwork.stop.ignored': 'احتفظ الجهاز بقيمة قديمة',
+  'changeNetwork.stop.locked': 'الحساب مقفل',
+  'changeNetwork.stop.loginRefused': 'رُفض تسجيل الدخول',
+  'changeNetwork.stop.noPermission': 'لا يحق لهذا المستخدم تغيير الشبكة',
+  'changeNetwork.stop.notActivated': 'الجهاز غير مفعّل',
+  'changeNetwork.stop.notOnWifi': 'لا يوجد اتصال Wi-Fi',
+  'changeNetwork.stop.otherDevice': 'ردّ جهاز آخر',
+  'changeNetwork.stop.otherMake': 'لا يمكن تغيير أجهزة هذه الشركة من هنا',
+  'changeNetwork.stop.outOfReach': 'تعذّر الوصول إلى الجهاز',
+  'changeNetwork.stop.portClosed': 'بروتوكول DVRIP غير متاح',
+  'changeNetwork.stop.portInUse': 'المنفذ مستخدم',
+  'changeNetwork.stop.refused': 'رفض الجهاز الطلب',
+  'changeNetwork.stop.timeout': 'لم يرد الجهاز',
+  'changeNetwork.stop.unidentified': 'هل هذا هو الجهاز الصحيح؟',
+  'changeNetwork.stop.unsupported': 'هذا البرنامج الثابت غير مدعوم',
+  'changeNetwork.stop.wrongPassword': 'اسم المستخدم أو كلمة المرور خاطئة',
+  'changeNetwork.stopText.busy':
+    'أغلق البرامج الأخرى التي تستخدم هذا الحساب ثم حاول مجددًا.',
+  'changeNetwork.stopText.ignored':
+    'لم يُرسَل شيء بعد ذلك الإعداد. جرّب قيمة أخرى أو استخدم واجهة الويب.',
+  'changeNetwork.stopText.locked':
+    'أُدخلت كلمات مرور خاطئة كثيرة. انتظر 30 دقيقة، فكل محاولة قد تطيل القفل.',
+  'changeNetwork.stopText.loginRefused':
+    'لم يذكر الجهاز سببًا معروفًا. تحقق من بيانات الدخول في واجهة الويب.',
+  'changeNetwork.stopText.noPermission': 'استخدم حساب مسؤول.',
+  'changeNetwork.stopText.notActivated':
+    'ليست له كلمة مرور بعد. عيّنها من واجهة الويب ثم أعد الفحص.',
+  'changeNetwork.stopText.notOnWifi':
+    'اتصل بشبكة Wi-Fi نفسها التي تتصل بها المعدات.',
+  'changeNetwork.stopText.otherDevice':
+    'الجهاز على العنوان {ip} يحمل عنوان MAC {detail}، وهو ليس الذي اخترته. افصله أو أعد الفحص.',
+  'changeNetwork.stopText.otherMake':
+    'الأجهزة المكتشفة عبر SADP لا تدعم DVRIP. غيّر العنوان من واجهة الويب للجهاز.',
+  'changeNetwork.stopText.outOfReach':
+    'لا يستطيع الهاتف الاتصال بالعنوان {ip}. إن كان في شبكة فرعية أخرى، فأعطِ الهاتف عنوانًا ثابتًا فيها من إعدادات Wi-Fi ثم أعد الفحص.',
+  'changeNetwork.stopText.portClosed':
+    'منفذ TCP رقم {detail} مغلق، فلم تُرسَل كلمة المرور. استخدم واجهة الويب للجهاز.',
+  'changeNetwork.stopText.portInUse':
+    'المنفذ {detail} لخدمة أخرى في الجهاز. اختر منفذًا آخر.',
+  'changeNetwork.stopText.refused':
+    'بعض البرامج الثابتة لا تقبل منافذ جديدة دون 1025. جرّب قيمًا أخرى أو استخدم واجهة الويب.',
+  'changeNetwork.stopText.timeout':
+    'انقطع الاتصال أو مرّت 10 ثوانٍ. تحقق من طاقة الجهاز وكابله.',
+  'changeNetwork.stopText.unidentified':
+    'لم يُعطِ الفحص عنوان MAC مؤكدًا. الجهاز على العنوان {ip} يحمل {detail}. قارنه بالملصق قبل المتابعة.',
+  'changeNetwork.stopText.unsupported':
+    'ردّ الجهاز بطريقة لا يفهمها التطبيق. استخدم واجهة الويب.',
+  'changeNetwork.stopText.wrongPassword':
+    'جُرّبت مرة واحدة. بضع محاولات خاطئة أخرى قد تقفل الجهاز 30 دقيقة.',
+  'changeNetwork.title': 'إعدادات الشبكة',
+  'changeNetwork.unchanged': 'لم يتغيّر شيء.',
+  'changeNetwork.username': 'اسم المستخدم',
+  'changeNetwork.verdict.applied': 'تم تغيير الإعدادات',
+  'changeNetwork.verdict.notApplied': 'لم يُطبَّق',
+  'changeNetwork.verdict.partlyApplied': 'طُبّق جزئيًا',
+  'changeNetwork.verdict.restartNeeded': 'يلزم إعادة التشغيل',
+  'changeNetwork.verdict.unconfirmed': 'أُرسل ولم يتأكد',
+  'changeNetwork.verdictText.applied':
+    'إذا كان جهاز تسجيل يستخدم هذا الجهاز، فأدخل فيه العنوان والمنافذ الجديدة أيضًا.',
+  'changeNetwork.verdictText.notApplied':
+    'الإعدادات الجديدة ليست على الجهاز. يعرض الجدول قيمه الحالية.',
+  'changeNetwork.verdictText.partlyApplied':
+    'قبل الجهاز بعض الإعدادات فقط. يعرض الجدول قيمه الحالية.',
+  'changeNetwork.verdictText.restartNeeded':
+    'بعض الإعدادات لا تسري إلا بعد إعادة التشغيل. أطفئ الجهاز وشغّله ثم أعد الفحص.',
+  'changeNetwork.verdictText.unconfirmed':
+    'لم يُظهر الجهاز الإعدادات الجديدة. ربما يعيد التشغيل أو يكون في شبكة فرعية لا يسمعها الهاتف. اعتبر العنوانين القديم والجديد مشغولين.',
+  'changeNetwork.wanted': 'المطلوب',
   'common.cancel': 'إلغاء',
   'common.delete': 'حذف',
   'common.edit': 'تعديل',
@@ -481,6 +609,60 @@ export const ar: Catalogue = {
   'signature.party.customer': 'العميل',
   'signature.party.technician': 'الفني',
   'signature.unsigned': 'توقيع',
+  'storage.add': 'إضافة مجموعة',
+  'storage.channels': 'عدد القنوات',
+  'storage.codec': 'الترميز',
+  'storage.codec.hint':
+    'الترميزات الذكية ذات العلامة + تخفّض معدل البت المقترح بنسبة 40%.',
+  'storage.dayCount':
+    '{count, plural, =0 {أقل من يوم} one {يوم واحد} two {يومان} few {# أيام} many {# يومًا} other {# يوم}}',
+  'storage.defaultName': 'المجموعة {number}',
+  'storage.delete.button': 'حذف المجموعة',
+  'storage.delete.title': 'هل تريد حذف «{name}»؟',
+  'storage.empty.text':
+    'المجموعة هي أي عدد من الكاميرات التي تسجّل بالإعدادات نفسها.',
+  'storage.empty.title': 'أضف مجموعتك الأولى',
+  'storage.estimate': 'التقدير',
+  'storage.form.edit': 'تعديل المجموعة',
+  'storage.form.new': 'مجموعة جديدة',
+  'storage.fps': 'معدل الإطارات (fps)',
+  'storage.fps.hint': 'الحد الأقصى في {standard} هو {max}.',
+  'storage.given.days': 'عدد أيام الاحتفاظ',
+  'storage.given.diskTb': 'سعة القرص (TB)',
+  'storage.group': 'المجموعة',
+  'storage.groups': 'مجموعات الكاميرات',
+  'storage.mode': 'المطلوب حسابه',
+  'storage.mode.days': 'مدة الاحتفاظ',
+  'storage.mode.disk': 'سعة القرص',
+  'storage.motion': 'الحركة',
+  'storage.motion.high': 'عالية',
+  'storage.motion.hint':
+    'يُحتسب {percent}% من معدل البت. اختر «عالية» لمعدل البت الثابت.',
+  'storage.motion.low': 'منخفضة',
+  'storage.motion.medium': 'متوسطة',
+  'storage.name': 'الاسم',
+  'storage.override': 'معدل بت مخصص (kbps)',
+  'storage.override.hint': 'لكل كاميرا. اتركه فارغًا لاستخدام المقترح.',
+  'storage.perDay': 'في اليوم',
+  'storage.recordings': 'التسجيلات',
+  'storage.resolution': 'الدقة',
+  'storage.result.days': 'يكفي القرص لمدة',
+  'storage.result.disk': 'القرص المطلوب',
+  'storage.rounding':
+    'تُقرَّب السعة إلى الأعلى والأيام إلى الأدنى. التيرابايت هنا 1000 غيغابايت كما تُباع الأقراص، ويعرض جهاز التسجيل سعة أقل بنحو 9% للقرص نفسه.',
+  'storage.standard': 'معيار الفيديو',
+  'storage.suggested': 'معدل البت المقترح',
+  'storage.title': 'حاسبة التخزين',
+  'storage.typical':
+    'معدلات البت المقترحة قيم شائعة وليست من الشركة المصنّعة. أدخل قيمة الكاميرا نفسها لنتيجة أدق.',
+  'storage.worst': 'حركة مستمرة',
+  'tools.detail.PortChecker': 'اعرف المنافذ المفتوحة في موقع أو جهاز',
+  'tools.detail.StorageCalculator':
+    'سعة القرص لعدد من الأيام، أو عدد الأيام لقرص',
+  'tools.detail.WarrantyLookup': 'استعلم برقم تسلسلي مكتوب أو ممسوح',
+  'tools.name.PortChecker': 'فحص المنافذ',
+  'tools.name.StorageCalculator': 'حاسبة التخزين',
+  'tools.name.WarrantyLookup': 'الضمان',
   'tools.title': 'الأدوات',
   'unit.firmware': 'البرنامج الثابت',
   'unit.fromNetwork': 'من الشبكة',
@@ -522,6 +704,26 @@ export const ar: Catalogue = {
   'unit.warning.probableDuplicateIp':
     'يُرجَّح أن جهازًا آخر على الشبكة يحمل عنوان IP هذا.',
   'unit.warning.takenOut': 'سبق استبدال هذه الوحدة في هذا المشروع.',
+  'warranty.endDate': 'تاريخ الانتهاء',
+  'warranty.lookUp': 'استعلام',
+  'warranty.model': 'الطراز',
+  'warranty.serial': 'الرقم التسلسلي',
+  'warranty.serial.hint': 'لا يُرسَل إلا الرقم التسلسلي.',
+  'warranty.setAddress': 'تحديد عنوان الخدمة',
+  'warranty.status.active': 'الضمان ساري',
+  'warranty.status.expired': 'انتهى الضمان',
+  'warranty.status.void': 'الضمان ملغى',
+  'warranty.text.noService': 'لم يُجرَ أي استعلام. اطلب عنوان الخدمة من الموزّع.',
+  'warranty.text.notFound':
+    'لا يوجد في الخدمة سجل للرقم {serial}. قارنه بالملصق أو اسأل البائع.',
+  'warranty.text.notUnderstood':
+    'قد يكون عنوان الخدمة خاطئًا، أو قد تطلب شبكة Wi-Fi هذه تسجيل الدخول أولًا.',
+  'warranty.text.unavailable': 'تحقق من اتصال الهاتف بالإنترنت وحاول مجددًا.',
+  'warranty.title': 'الضمان',
+  'warranty.title.noService': 'لم تُحدَّد خدمة للضمان',
+  'warranty.title.notFound': 'غير موجود',
+  'warranty.title.notUnderstood': 'تعذّر فهم الرد',
+  'warranty.title.unavailable': 'خدمة الضمان لا تستجيب',
   'web.duplicate':
     'لجهاز آخر العنوان نفسه، فقد تكون الصفحة صفحته. افصل أحدهما قبل تسجيل الدخول أو تغيير أي شيء.',
   'web.failed':

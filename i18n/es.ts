@@ -54,6 +54,139 @@ export const es: Catalogue = {
   'app.tab.scanner': 'Escáner',
   'app.tab.settings': 'Ajustes',
   'app.tab.tools': 'Utilidades',
+  'changeNetwork.after': 'Después',
+  'changeNetwork.backToForm': 'Volver al formulario',
+  'changeNetwork.before': 'Antes',
+  'changeNetwork.checking':
+    'Enviado, aún sin confirmar. Buscando el dispositivo…',
+  'changeNetwork.close': 'Cerrar',
+  'changeNetwork.code': 'Código del dispositivo: {code}',
+  'changeNetwork.confirm': 'Confirmar',
+  'changeNetwork.dhcpGoesOff':
+    'DHCP quedará desactivado, así que el dispositivo conservará esta dirección hasta que alguien la cambie.',
+  'changeNetwork.done': 'Listo',
+  'changeNetwork.hiddenPort':
+    'El escaneo no muestra el puerto TCP de este dispositivo. Tras el próximo escaneo, solo podrá cambiarse desde su interfaz web.',
+  'changeNetwork.ip.hint':
+    'Elija una que el router no reparta. Solo se compara con los dispositivos del escaneo.',
+  'changeNetwork.kept': 'Sin cambios',
+  'changeNetwork.leavesSubnet':
+    'La nueva dirección queda fuera de la subred del teléfono ({subnet}). Puede que el teléfono ya no llegue al dispositivo ni pueda deshacerlo.',
+  'changeNetwork.login': 'Acceso al dispositivo',
+  'changeNetwork.lookAgain': 'Buscar de nuevo',
+  'changeNetwork.now': 'Ahora',
+  'changeNetwork.off': 'Desactivado',
+  'changeNetwork.on': 'Activado',
+  'changeNetwork.onlyXiongmai':
+    'Este dispositivo no se encontró por DHIP, así que solo se puede cambiar aquí si lleva firmware de Xiongmai. Se sabrá tras confirmar.',
+  'changeNetwork.openWeb': 'Abrir la interfaz web',
+  'changeNetwork.password': 'Contraseña',
+  'changeNetwork.password.hint':
+    'Se envía una vez, tras confirmar. Las contraseñas erróneas pueden bloquear el dispositivo 30 minutos.',
+  'changeNetwork.password.refused':
+    'El dispositivo rechazó estos datos. Escríbalos de nuevo antes de otro intento.',
+  'changeNetwork.port.hint': 'Déjelo vacío para conservar el del dispositivo.',
+  'changeNetwork.problem.broadcast':
+    'Es la dirección de difusión de la subred.',
+  'changeNetwork.problem.brokenMask':
+    'Los unos de una máscara van seguidos. La habitual es {example}.',
+  'changeNetwork.problem.gateway': 'Es la dirección de la puerta de enlace.',
+  'changeNetwork.problem.maskSize':
+    'Esta máscara no forma una subred útil. La habitual es {example}.',
+  'changeNetwork.problem.network': 'Es la dirección de red de la subred.',
+  'changeNetwork.problem.outsideSubnet':
+    'La puerta de enlace debe estar en la subred de la nueva dirección.',
+  'changeNetwork.problem.phone': 'Es la dirección del propio teléfono.',
+  'changeNetwork.problem.portInUse':
+    'Otro servicio del dispositivo usa este puerto. Elija otro.',
+  'changeNetwork.problem.reserved':
+    'Esta dirección está reservada y no se puede dar a un dispositivo.',
+  'changeNetwork.problem.taken':
+    'Otro dispositivo del escaneo tiene esta dirección.',
+  'changeNetwork.review': 'Revisar',
+  'changeNetwork.rightDevice': 'Es el dispositivo correcto',
+  'changeNetwork.sending': 'Enviando al dispositivo…',
+  'changeNetwork.setting.dhcp': 'DHCP',
+  'changeNetwork.setting.gateway': 'Puerta de enlace',
+  'changeNetwork.setting.httpPort': 'Puerto HTTP',
+  'changeNetwork.setting.ip': 'Dirección IP',
+  'changeNetwork.setting.mask': 'Máscara de subred',
+  'changeNetwork.setting.tcpPort': 'Puerto TCP',
+  'changeNetwork.sharedIp':
+    'Otro dispositivo también tiene {ip} y puede responder en lugar de este. En ese caso no se cambia nada: desconecte el otro y vuelva a intentarlo.',
+  'changeNetwork.staysOnSubnet':
+    'La nueva dirección está en la subred del teléfono.',
+  'changeNetwork.stillShared': 'Otro dispositivo también responde en {ip}.',
+  'changeNetwork.stop': 'Detener',
+  'changeNetwork.stop.busy': 'Este usuario ya tiene una sesión abierta',
+  'changeNetwork.stop.ignored': 'El dispositivo conservó un valor anterior',
+  'changeNetwork.stop.locked': 'La cuenta está bloqueada',
+  'changeNetwork.stop.loginRefused': 'Se rechazó el acceso',
+  'changeNetwork.stop.noPermission': 'Este usuario no puede cambiar la red',
+  'changeNetwork.stop.notActivated': 'El dispositivo no está activado',
+  'changeNetwork.stop.notOnWifi': 'Sin Wi-Fi',
+  'changeNetwork.stop.otherDevice': 'Respondió otro dispositivo',
+  'changeNetwork.stop.otherMake': 'Esta marca no se puede cambiar aquí',
+  'changeNetwork.stop.outOfReach': 'El dispositivo está fuera de alcance',
+  'changeNetwork.stop.portClosed': 'DVRIP no está disponible',
+  'changeNetwork.stop.portInUse': 'El puerto está en uso',
+  'changeNetwork.stop.refused': 'El dispositivo rechazó la petición',
+  'changeNetwork.stop.timeout': 'El dispositivo no respondió',
+  'changeNetwork.stop.unidentified': '¿Es el dispositivo correcto?',
+  'changeNetwork.stop.unsupported': 'Este firmware no es compatible',
+  'changeNetwork.stop.wrongPassword': 'Usuario o contraseña incorrectos',
+  'changeNetwork.stopText.busy':
+    'Cierre otros programas que usen este acceso y vuelva a intentarlo.',
+  'changeNetwork.stopText.ignored':
+    'No se envió nada después de ese ajuste. Pruebe otro valor o use su interfaz web.',
+  'changeNetwork.stopText.locked':
+    'Hubo demasiadas contraseñas erróneas. Espere 30 minutos: cada intento puede alargar el bloqueo.',
+  'changeNetwork.stopText.loginRefused':
+    'El dispositivo no dio un motivo conocido. Pruebe el acceso en su interfaz web.',
+  'changeNetwork.stopText.noPermission': 'Use el acceso de un administrador.',
+  'changeNetwork.stopText.notActivated':
+    'Aún no tiene contraseña. Póngale una en su interfaz web y vuelva a escanear.',
+  'changeNetwork.stopText.notOnWifi':
+    'Conéctese a la misma Wi-Fi que los equipos.',
+  'changeNetwork.stopText.otherDevice':
+    'El equipo en {ip} tiene la MAC {detail}, que no es la del que eligió. Desconéctelo o vuelva a escanear.',
+  'changeNetwork.stopText.otherMake':
+    'Los dispositivos encontrados por SADP no hablan DVRIP. Cambie la dirección en su interfaz web.',
+  'changeNetwork.stopText.outOfReach':
+    'El teléfono no puede conectar con {ip}. Si está en otra subred, dé al teléfono una dirección fija de esa subred en sus ajustes de Wi-Fi y vuelva a escanear.',
+  'changeNetwork.stopText.portClosed':
+    'El puerto TCP {detail} está cerrado, así que no se envió la contraseña. Use la interfaz web del dispositivo.',
+  'changeNetwork.stopText.portInUse':
+    'Otro servicio del dispositivo usa el puerto {detail}. Elija otro.',
+  'changeNetwork.stopText.refused':
+    'Algunos firmwares solo aceptan puertos nuevos desde 1025. Pruebe otros valores o use su interfaz web.',
+  'changeNetwork.stopText.timeout':
+    'La conexión se cerró o pasaron 10 segundos. Revise la alimentación y el cable del dispositivo.',
+  'changeNetwork.stopText.unidentified':
+    'El escaneo no dio una MAC segura. El equipo en {ip} tiene {detail}. Compárela con la etiqueta antes de seguir.',
+  'changeNetwork.stopText.unsupported':
+    'El dispositivo respondió de una forma que la aplicación no entiende. Use su interfaz web.',
+  'changeNetwork.stopText.wrongPassword':
+    'Se probó una vez. Unos pocos fallos más pueden bloquear el dispositivo 30 minutos.',
+  'changeNetwork.title': 'Ajustes de red',
+  'changeNetwork.unchanged': 'No se cambió nada.',
+  'changeNetwork.username': 'Usuario',
+  'changeNetwork.verdict.applied': 'Ajustes cambiados',
+  'changeNetwork.verdict.notApplied': 'No aplicado',
+  'changeNetwork.verdict.partlyApplied': 'Aplicado en parte',
+  'changeNetwork.verdict.restartNeeded': 'Hace falta reiniciar',
+  'changeNetwork.verdict.unconfirmed': 'Enviado, sin confirmar',
+  'changeNetwork.verdictText.applied':
+    'Si un grabador usa este dispositivo, póngale también la dirección y los puertos nuevos.',
+  'changeNetwork.verdictText.notApplied':
+    'El dispositivo no tiene los nuevos ajustes. La tabla muestra lo que tiene ahora.',
+  'changeNetwork.verdictText.partlyApplied':
+    'El dispositivo aceptó solo algunos ajustes. La tabla muestra lo que tiene ahora.',
+  'changeNetwork.verdictText.restartNeeded':
+    'Algunos ajustes solo se aplican tras reiniciar. Apague y encienda el dispositivo y vuelva a escanear.',
+  'changeNetwork.verdictText.unconfirmed':
+    'El dispositivo no ha mostrado los nuevos ajustes. Puede estar reiniciándose o en una subred que el teléfono no oye. Dé por ocupadas la dirección antigua y la nueva.',
+  'changeNetwork.wanted': 'Pedido',
   'common.cancel': 'Cancelar',
   'common.delete': 'Eliminar',
   'common.edit': 'Editar',
@@ -499,6 +632,62 @@ export const es: Catalogue = {
   'signature.party.customer': 'Cliente',
   'signature.party.technician': 'Técnico',
   'signature.unsigned': 'Firmar',
+  'storage.add': 'Añadir grupo',
+  'storage.channels': 'Canales',
+  'storage.codec': 'Códec',
+  'storage.codec.hint':
+    'Los códecs inteligentes, marcados con +, bajan la tasa sugerida un 40%.',
+  'storage.dayCount':
+    '{count, plural, =0 {Menos de un día} one {# día} other {# días}}',
+  'storage.defaultName': 'Grupo {number}',
+  'storage.delete.button': 'Eliminar grupo',
+  'storage.delete.title': '¿Eliminar «{name}»?',
+  'storage.empty.text':
+    'Un grupo es cualquier número de cámaras que graban con los mismos ajustes.',
+  'storage.empty.title': 'Añada su primer grupo',
+  'storage.estimate': 'Estimación',
+  'storage.form.edit': 'Editar grupo',
+  'storage.form.new': 'Nuevo grupo',
+  'storage.fps': 'Imágenes por segundo (fps)',
+  'storage.fps.hint': '{standard} admite hasta {max}.',
+  'storage.given.days': 'Días de retención',
+  'storage.given.diskTb': 'Tamaño del disco (TB)',
+  'storage.group': 'Grupo',
+  'storage.groups': 'Grupos de cámaras',
+  'storage.mode': 'Calcular',
+  'storage.mode.days': 'Retención',
+  'storage.mode.disk': 'Tamaño del disco',
+  'storage.motion': 'Movimiento',
+  'storage.motion.high': 'Alto',
+  'storage.motion.hint':
+    'Cuenta el {percent}% de la tasa. Elija Alto si la tasa es constante.',
+  'storage.motion.low': 'Bajo',
+  'storage.motion.medium': 'Medio',
+  'storage.name': 'Nombre',
+  'storage.override': 'Tasa de bits propia (kbps)',
+  'storage.override.hint': 'Por cámara. Déjela vacía para usar la sugerida.',
+  'storage.perDay': 'Por día',
+  'storage.recordings': 'Grabaciones',
+  'storage.resolution': 'Resolución',
+  'storage.result.days': 'El disco guarda',
+  'storage.result.disk': 'Disco necesario',
+  'storage.rounding':
+    'El disco se redondea hacia arriba y los días hacia abajo. 1 TB son 1000 GB, como se venden los discos; un grabador muestra cerca de un 9% menos para el mismo disco.',
+  'storage.standard': 'Norma de vídeo',
+  'storage.suggested': 'Tasa de bits sugerida',
+  'storage.title': 'Almacenamiento',
+  'storage.typical':
+    'Las tasas sugeridas son valores típicos, no de un fabricante. Escriba la de la cámara para un resultado firme.',
+  'storage.worst': 'Movimiento continuo',
+  'tools.detail.PortChecker':
+    'Vea qué puertos de un sitio o dispositivo están abiertos',
+  'tools.detail.StorageCalculator':
+    'El disco para unos días, o los días para un disco',
+  'tools.detail.WarrantyLookup':
+    'Consulte un número de serie, escrito o escaneado',
+  'tools.name.PortChecker': 'Comprobador de puertos',
+  'tools.name.StorageCalculator': 'Calculadora de almacenamiento',
+  'tools.name.WarrantyLookup': 'Garantía',
   'tools.title': 'Herramientas',
   'unit.firmware': 'Firmware',
   'unit.fromNetwork': 'De la red',
@@ -542,6 +731,28 @@ export const es: Catalogue = {
   'unit.warning.probableDuplicateIp':
     'Es probable que otro dispositivo de la red tenga esta dirección IP.',
   'unit.warning.takenOut': 'Esta unidad ya se sustituyó antes en este trabajo.',
+  'warranty.endDate': 'Fecha de fin',
+  'warranty.lookUp': 'Consultar',
+  'warranty.model': 'Modelo',
+  'warranty.serial': 'Número de serie',
+  'warranty.serial.hint': 'Solo se envía el número de serie.',
+  'warranty.setAddress': 'Configurar la dirección del servicio',
+  'warranty.status.active': 'En garantía',
+  'warranty.status.expired': 'Garantía vencida',
+  'warranty.status.void': 'Garantía anulada',
+  'warranty.text.noService':
+    'No se consultó nada. Pida a su distribuidor la dirección de su servicio.',
+  'warranty.text.notFound':
+    'El servicio no tiene registro de {serial}. Compárelo con la etiqueta o pregunte al vendedor.',
+  'warranty.text.notUnderstood':
+    'Puede que la dirección del servicio sea incorrecta o que esta Wi-Fi pida iniciar sesión.',
+  'warranty.text.unavailable':
+    'Compruebe la conexión a internet del teléfono y vuelva a intentarlo.',
+  'warranty.title': 'Garantía',
+  'warranty.title.noService': 'No hay servicio de garantía configurado',
+  'warranty.title.notFound': 'No encontrado',
+  'warranty.title.notUnderstood': 'No se entendió la respuesta',
+  'warranty.title.unavailable': 'El servicio de garantía no responde',
   'web.duplicate':
     'Otro dispositivo tiene esta dirección, así que la página puede ser la suya. Desconecte uno antes de iniciar sesión o cambiar algo.',
   'web.failed':

@@ -53,6 +53,138 @@ export const ru: Catalogue = {
   'app.tab.scanner': 'Поиск',
   'app.tab.settings': 'Настройки',
   'app.tab.tools': 'Утилиты',
+  'changeNetwork.after': 'Станет',
+  'changeNetwork.backToForm': 'Вернуться к форме',
+  'changeNetwork.before': 'Было',
+  'changeNetwork.checking':
+    'Отправлено, пока не подтверждено. Ищем устройство…',
+  'changeNetwork.close': 'Закрыть',
+  'changeNetwork.code': 'Код от устройства: {code}',
+  'changeNetwork.confirm': 'Подтвердить',
+  'changeNetwork.dhcpGoesOff':
+    'DHCP будет выключен: устройство сохранит этот адрес, пока его не изменят.',
+  'changeNetwork.done': 'Готово',
+  'changeNetwork.hiddenPort':
+    'Поиск не показывает порт TCP этого устройства. После следующего поиска изменить его можно будет только в веб-интерфейсе.',
+  'changeNetwork.ip.hint':
+    'Выберите адрес, который роутер не раздаёт. Он сверяется только с найденными устройствами.',
+  'changeNetwork.kept': 'Без изменений',
+  'changeNetwork.leavesSubnet':
+    'Новый адрес — вне подсети телефона ({subnet}). Телефон может потерять связь с устройством, и отменить это не получится.',
+  'changeNetwork.login': 'Вход в устройство',
+  'changeNetwork.lookAgain': 'Искать снова',
+  'changeNetwork.now': 'Сейчас',
+  'changeNetwork.off': 'Выкл.',
+  'changeNetwork.on': 'Вкл.',
+  'changeNetwork.onlyXiongmai':
+    'Устройство найдено не по DHIP, поэтому изменить его здесь можно, только если в нём прошивка Xiongmai. Это выяснится после подтверждения.',
+  'changeNetwork.openWeb': 'Открыть веб-интерфейс',
+  'changeNetwork.password': 'Пароль',
+  'changeNetwork.password.hint':
+    'Отправляется один раз, после подтверждения. Неверные пароли могут заблокировать устройство на 30 минут.',
+  'changeNetwork.password.refused':
+    'Устройство отклонило эти данные. Введите их заново перед новой попыткой.',
+  'changeNetwork.port.hint': 'Оставьте пустым, чтобы не менять.',
+  'changeNetwork.problem.broadcast': 'Это широковещательный адрес подсети.',
+  'changeNetwork.problem.brokenMask':
+    'Единицы в маске должны идти подряд. Обычная маска — {example}.',
+  'changeNetwork.problem.gateway': 'Это адрес шлюза.',
+  'changeNetwork.problem.maskSize':
+    'С такой маской подсеть непригодна. Обычная маска — {example}.',
+  'changeNetwork.problem.network': 'Это адрес самой подсети.',
+  'changeNetwork.problem.outsideSubnet':
+    'Шлюз должен быть в подсети нового адреса.',
+  'changeNetwork.problem.phone': 'Это адрес самого телефона.',
+  'changeNetwork.problem.portInUse':
+    'Этот порт занят другой службой устройства. Выберите другой.',
+  'changeNetwork.problem.reserved':
+    'Этот адрес зарезервирован, его нельзя назначить устройству.',
+  'changeNetwork.problem.taken':
+    'Этот адрес занят другим найденным устройством.',
+  'changeNetwork.review': 'Далее',
+  'changeNetwork.rightDevice': 'Это нужное устройство',
+  'changeNetwork.sending': 'Отправка на устройство…',
+  'changeNetwork.setting.dhcp': 'DHCP',
+  'changeNetwork.setting.gateway': 'Шлюз',
+  'changeNetwork.setting.httpPort': 'Порт HTTP',
+  'changeNetwork.setting.ip': 'IP-адрес',
+  'changeNetwork.setting.mask': 'Маска подсети',
+  'changeNetwork.setting.tcpPort': 'Порт TCP',
+  'changeNetwork.sharedIp':
+    'Адрес {ip} есть и у другого устройства, и ответить может оно. Тогда ничего не изменится: отключите его и повторите.',
+  'changeNetwork.staysOnSubnet': 'Новый адрес — в подсети телефона.',
+  'changeNetwork.stillShared': 'По адресу {ip} отвечает и другое устройство.',
+  'changeNetwork.stop': 'Стоп',
+  'changeNetwork.stop.busy': 'Этот пользователь уже вошёл',
+  'changeNetwork.stop.ignored': 'Устройство оставило прежнее значение',
+  'changeNetwork.stop.locked': 'Учётная запись заблокирована',
+  'changeNetwork.stop.loginRefused': 'Вход отклонён',
+  'changeNetwork.stop.noPermission':
+    'У пользователя нет прав на настройку сети',
+  'changeNetwork.stop.notActivated': 'Устройство не активировано',
+  'changeNetwork.stop.notOnWifi': 'Нет подключения к Wi-Fi',
+  'changeNetwork.stop.otherDevice': 'Ответило другое устройство',
+  'changeNetwork.stop.otherMake': 'Эту марку здесь изменить нельзя',
+  'changeNetwork.stop.outOfReach': 'Устройство недоступно',
+  'changeNetwork.stop.portClosed': 'DVRIP недоступен',
+  'changeNetwork.stop.portInUse': 'Порт занят',
+  'changeNetwork.stop.refused': 'Устройство отклонило запрос',
+  'changeNetwork.stop.timeout': 'Устройство не ответило',
+  'changeNetwork.stop.unidentified': 'Это нужное устройство?',
+  'changeNetwork.stop.unsupported': 'Эта прошивка не поддерживается',
+  'changeNetwork.stop.wrongPassword': 'Неверное имя или пароль',
+  'changeNetwork.stopText.busy':
+    'Закройте другие программы с этой учётной записью и повторите.',
+  'changeNetwork.stopText.ignored':
+    'Следующие настройки не отправлялись. Попробуйте другое значение или веб-интерфейс.',
+  'changeNetwork.stopText.locked':
+    'Было слишком много неверных паролей. Подождите 30 минут: каждая попытка может продлить блокировку.',
+  'changeNetwork.stopText.loginRefused':
+    'Устройство не назвало известной причины. Проверьте вход в его веб-интерфейсе.',
+  'changeNetwork.stopText.noPermission': 'Войдите как администратор.',
+  'changeNetwork.stopText.notActivated':
+    'У него ещё нет пароля. Задайте пароль в веб-интерфейсе и повторите поиск.',
+  'changeNetwork.stopText.notOnWifi':
+    'Подключитесь к той же сети Wi-Fi, что и оборудование.',
+  'changeNetwork.stopText.otherDevice':
+    'У устройства по адресу {ip} MAC {detail} — это не то, которое вы выбрали. Отключите его или повторите поиск.',
+  'changeNetwork.stopText.otherMake':
+    'Устройства, найденные по SADP, не поддерживают DVRIP. Измените адрес в веб-интерфейсе устройства.',
+  'changeNetwork.stopText.outOfReach':
+    'Телефон не может подключиться к {ip}. Если это другая подсеть, задайте телефону постоянный адрес в ней в настройках Wi-Fi и повторите поиск.',
+  'changeNetwork.stopText.portClosed':
+    'Порт TCP {detail} закрыт, поэтому пароль не отправлялся. Используйте веб-интерфейс устройства.',
+  'changeNetwork.stopText.portInUse':
+    'Порт {detail} занят другой службой устройства. Выберите другой.',
+  'changeNetwork.stopText.refused':
+    'Некоторые прошивки принимают новые порты только от 1025. Попробуйте другие значения или веб-интерфейс.',
+  'changeNetwork.stopText.timeout':
+    'Соединение закрылось или прошло 10 секунд. Проверьте питание и кабель устройства.',
+  'changeNetwork.stopText.unidentified':
+    'Поиск не дал точного MAC. У устройства по адресу {ip} он {detail}. Сверьте его с этикеткой, прежде чем продолжить.',
+  'changeNetwork.stopText.unsupported':
+    'Приложение не поняло ответ устройства. Используйте его веб-интерфейс.',
+  'changeNetwork.stopText.wrongPassword':
+    'Была одна попытка. Ещё несколько ошибок могут заблокировать устройство на 30 минут.',
+  'changeNetwork.title': 'Сеть',
+  'changeNetwork.unchanged': 'Ничего не изменено.',
+  'changeNetwork.username': 'Имя пользователя',
+  'changeNetwork.verdict.applied': 'Настройки изменены',
+  'changeNetwork.verdict.notApplied': 'Не применено',
+  'changeNetwork.verdict.partlyApplied': 'Применено частично',
+  'changeNetwork.verdict.restartNeeded': 'Нужна перезагрузка',
+  'changeNetwork.verdict.unconfirmed': 'Отправлено, не подтверждено',
+  'changeNetwork.verdictText.applied':
+    'Если устройство подключено к регистратору, укажите новый адрес и порты и в нём.',
+  'changeNetwork.verdictText.notApplied':
+    'Новых настроек на устройстве нет. В таблице — текущие значения.',
+  'changeNetwork.verdictText.partlyApplied':
+    'Устройство приняло только часть настроек. В таблице — текущие значения.',
+  'changeNetwork.verdictText.restartNeeded':
+    'Часть настроек вступит в силу только после перезагрузки. Выключите и включите устройство, затем повторите поиск.',
+  'changeNetwork.verdictText.unconfirmed':
+    'Устройство не показало новых настроек. Возможно, оно перезагружается или находится в подсети, недоступной телефону. Считайте занятыми и старый, и новый адрес.',
+  'changeNetwork.wanted': 'Задано',
   'common.cancel': 'Отмена',
   'common.delete': 'Удалить',
   'common.edit': 'Изменить',
@@ -497,6 +629,61 @@ export const ru: Catalogue = {
   'signature.party.customer': 'Заказчик',
   'signature.party.technician': 'Техник',
   'signature.unsigned': 'Подписать',
+  'storage.add': 'Добавить группу',
+  'storage.channels': 'Число каналов',
+  'storage.codec': 'Кодек',
+  'storage.codec.hint':
+    'Умные кодеки со знаком + снижают рекомендуемый битрейт на 40%.',
+  'storage.dayCount':
+    '{count, plural, =0 {Меньше суток} one {# день} few {# дня} other {# дней}}',
+  'storage.defaultName': 'Группа {number}',
+  'storage.delete.button': 'Удалить группу',
+  'storage.delete.title': 'Удалить «{name}»?',
+  'storage.empty.text':
+    'Группа — это любое число камер с одинаковыми настройками записи.',
+  'storage.empty.title': 'Добавьте первую группу',
+  'storage.estimate': 'Оценка',
+  'storage.form.edit': 'Группа',
+  'storage.form.new': 'Новая группа',
+  'storage.fps': 'Частота кадров (fps)',
+  'storage.fps.hint': 'Для {standard} — не больше {max}.',
+  'storage.given.days': 'Срок хранения (дней)',
+  'storage.given.diskTb': 'Объём диска (TB)',
+  'storage.group': 'Группа',
+  'storage.groups': 'Группы камер',
+  'storage.mode': 'Рассчитать',
+  'storage.mode.days': 'Срок хранения',
+  'storage.mode.disk': 'Объём диска',
+  'storage.motion': 'Движение',
+  'storage.motion.high': 'Много',
+  'storage.motion.hint':
+    'Учитывается {percent}% битрейта. При постоянном битрейте выберите «Много».',
+  'storage.motion.low': 'Мало',
+  'storage.motion.medium': 'Средне',
+  'storage.name': 'Название',
+  'storage.override': 'Свой битрейт (kbps)',
+  'storage.override.hint':
+    'На одну камеру. Оставьте пустым, чтобы взять рекомендуемый.',
+  'storage.perDay': 'В сутки',
+  'storage.recordings': 'Записи',
+  'storage.resolution': 'Разрешение',
+  'storage.result.days': 'Диска хватит на',
+  'storage.result.disk': 'Нужен диск',
+  'storage.rounding':
+    'Объём округляется вверх, дни — вниз. 1 TB равен 1000 GB, как указывают производители дисков; регистратор покажет для того же диска примерно на 9% меньше.',
+  'storage.standard': 'Видеостандарт',
+  'storage.suggested': 'Рекомендуемый битрейт',
+  'storage.title': 'Расчёт архива',
+  'storage.typical':
+    'Рекомендуемый битрейт — типичное значение, а не данные производителя. Для точного результата введите битрейт самой камеры.',
+  'storage.worst': 'Движение всё время',
+  'tools.detail.PortChecker': 'Какие порты объекта или устройства открыты',
+  'tools.detail.StorageCalculator': 'Диск для нужного срока или срок для диска',
+  'tools.detail.WarrantyLookup':
+    'Проверка по серийному номеру: введите или отсканируйте',
+  'tools.name.PortChecker': 'Проверка портов',
+  'tools.name.StorageCalculator': 'Расчёт архива',
+  'tools.name.WarrantyLookup': 'Гарантия',
   'tools.title': 'Инструменты',
   'unit.firmware': 'Прошивка',
   'unit.fromNetwork': 'Из сети',
@@ -538,6 +725,27 @@ export const ru: Catalogue = {
   'unit.warning.probableDuplicateIp':
     'Вероятно, этот IP-адрес есть у другого устройства в сети.',
   'unit.warning.takenOut': 'Это устройство уже было заменено на этом объекте.',
+  'warranty.endDate': 'Дата окончания',
+  'warranty.lookUp': 'Проверить',
+  'warranty.model': 'Модель',
+  'warranty.serial': 'Серийный номер',
+  'warranty.serial.hint': 'Отправляется только серийный номер.',
+  'warranty.setAddress': 'Указать адрес сервиса',
+  'warranty.status.active': 'На гарантии',
+  'warranty.status.expired': 'Гарантия истекла',
+  'warranty.status.void': 'Гарантия аннулирована',
+  'warranty.text.noService':
+    'Проверка не выполнялась. Узнайте адрес сервиса у дистрибьютора.',
+  'warranty.text.notFound':
+    'В сервисе нет записи о {serial}. Сверьте номер с этикеткой или спросите продавца.',
+  'warranty.text.notUnderstood':
+    'Возможно, адрес сервиса неверен или эта сеть Wi-Fi требует входа.',
+  'warranty.text.unavailable': 'Проверьте интернет на телефоне и повторите.',
+  'warranty.title': 'Гарантия',
+  'warranty.title.noService': 'Сервис гарантии не задан',
+  'warranty.title.notFound': 'Не найдено',
+  'warranty.title.notUnderstood': 'Ответ не распознан',
+  'warranty.title.unavailable': 'Сервис гарантии не отвечает',
   'web.duplicate':
     'Этот адрес есть и у другого устройства, поэтому может открыться его страница. Отключите одно из них, прежде чем входить или что-то менять.',
   'web.failed':

@@ -54,6 +54,136 @@ export const tr: Catalogue = {
   'app.tab.scanner': 'Tarama',
   'app.tab.settings': 'Ayarlar',
   'app.tab.tools': 'Araçlar',
+  'changeNetwork.after': 'Sonra',
+  'changeNetwork.backToForm': 'Forma dön',
+  'changeNetwork.before': 'Önce',
+  'changeNetwork.checking': 'Gönderildi, henüz doğrulanmadı. Cihaz aranıyor…',
+  'changeNetwork.close': 'Kapat',
+  'changeNetwork.code': 'Cihazın verdiği kod: {code}',
+  'changeNetwork.confirm': 'Onayla',
+  'changeNetwork.dhcpGoesOff':
+    'DHCP kapalı olacak; cihaz, biri değiştirene kadar bu adresi korur.',
+  'changeNetwork.done': 'Bitti',
+  'changeNetwork.hiddenPort':
+    'Tarama bu cihazın TCP portunu göstermez. Sonraki taramadan itibaren cihaz yalnızca web arayüzünden değiştirilebilir.',
+  'changeNetwork.ip.hint':
+    'Yönlendiricinin dağıtmadığı bir adres seçin. Yalnızca taramadaki cihazlarla karşılaştırılır.',
+  'changeNetwork.kept': 'Değişmez',
+  'changeNetwork.leavesSubnet':
+    'Yeni adres telefonun alt ağının ({subnet}) dışında. Telefon cihaza bir daha ulaşamayabilir ve bunu geri alamayabilir.',
+  'changeNetwork.login': 'Cihaz girişi',
+  'changeNetwork.lookAgain': 'Yeniden ara',
+  'changeNetwork.now': 'Şimdi',
+  'changeNetwork.off': 'Kapalı',
+  'changeNetwork.on': 'Açık',
+  'changeNetwork.onlyXiongmai':
+    'Bu cihaz DHIP ile bulunmadı; burada yalnızca Xiongmai yazılımı varsa değiştirilebilir. Bu, onayınızdan sonra anlaşılır.',
+  'changeNetwork.openWeb': 'Web arayüzünü aç',
+  'changeNetwork.password': 'Parola',
+  'changeNetwork.password.hint':
+    'Onayınızdan sonra bir kez gönderilir. Yanlış parolalar cihazı 30 dakika kilitleyebilir.',
+  'changeNetwork.password.refused':
+    'Cihaz bu girişi reddetti. Tekrar denemeden önce yeniden yazın.',
+  'changeNetwork.port.hint': 'Cihazdaki değeri korumak için boş bırakın.',
+  'changeNetwork.problem.broadcast': 'Bu, alt ağın yayın adresidir.',
+  'changeNetwork.problem.brokenMask':
+    'Maskedeki birler arasında boşluk olamaz. Yaygın olanı: {example}.',
+  'changeNetwork.problem.gateway': 'Bu, ağ geçidinin adresidir.',
+  'changeNetwork.problem.maskSize':
+    'Bu maske kullanılabilir bir alt ağ oluşturmaz. Yaygın olanı: {example}.',
+  'changeNetwork.problem.network': 'Bu, alt ağın ağ adresidir.',
+  'changeNetwork.problem.outsideSubnet':
+    'Ağ geçidi yeni adresin alt ağında olmalıdır.',
+  'changeNetwork.problem.phone': 'Bu, telefonun kendi adresidir.',
+  'changeNetwork.problem.portInUse':
+    'Bu portu cihazın başka bir servisi kullanıyor. Farklı bir port seçin.',
+  'changeNetwork.problem.reserved':
+    'Bu adres ayrılmıştır, bir cihaza verilemez.',
+  'changeNetwork.problem.taken': 'Bu adres taramadaki başka bir cihaza ait.',
+  'changeNetwork.review': 'İncele',
+  'changeNetwork.rightDevice': 'Doğru cihaz bu',
+  'changeNetwork.sending': 'Cihaza gönderiliyor…',
+  'changeNetwork.setting.dhcp': 'DHCP',
+  'changeNetwork.setting.gateway': 'Ağ geçidi',
+  'changeNetwork.setting.httpPort': 'HTTP portu',
+  'changeNetwork.setting.ip': 'IP adresi',
+  'changeNetwork.setting.mask': 'Alt ağ maskesi',
+  'changeNetwork.setting.tcpPort': 'TCP portu',
+  'changeNetwork.sharedIp':
+    '{ip} adresi başka bir cihazda da var ve bunun yerine o yanıt verebilir. O durumda hiçbir şey değişmez: diğerinin fişini çekip yeniden deneyin.',
+  'changeNetwork.staysOnSubnet': 'Yeni adres telefonun alt ağında.',
+  'changeNetwork.stillShared':
+    '{ip} adresinde başka bir cihaz da yanıt veriyor.',
+  'changeNetwork.stop': 'Durdur',
+  'changeNetwork.stop.busy': 'Bu kullanıcı zaten giriş yapmış',
+  'changeNetwork.stop.ignored': 'Cihaz eski bir değeri korudu',
+  'changeNetwork.stop.locked': 'Hesap kilitli',
+  'changeNetwork.stop.loginRefused': 'Giriş reddedildi',
+  'changeNetwork.stop.noPermission':
+    'Bu kullanıcının ağı değiştirme yetkisi yok',
+  'changeNetwork.stop.notActivated': 'Cihaz etkinleştirilmemiş',
+  'changeNetwork.stop.notOnWifi': 'Wi-Fi bağlantısı yok',
+  'changeNetwork.stop.otherDevice': 'Başka bir cihaz yanıt verdi',
+  'changeNetwork.stop.otherMake': 'Bu marka buradan değiştirilemez',
+  'changeNetwork.stop.outOfReach': 'Cihaza ulaşılamıyor',
+  'changeNetwork.stop.portClosed': 'DVRIP kullanılamıyor',
+  'changeNetwork.stop.portInUse': 'Port kullanımda',
+  'changeNetwork.stop.refused': 'Cihaz isteği reddetti',
+  'changeNetwork.stop.timeout': 'Cihaz yanıt vermedi',
+  'changeNetwork.stop.unidentified': 'Doğru cihaz bu mu?',
+  'changeNetwork.stop.unsupported': 'Bu yazılım sürümü desteklenmiyor',
+  'changeNetwork.stop.wrongPassword': 'Kullanıcı adı veya parola yanlış',
+  'changeNetwork.stopText.busy':
+    'Bu girişi kullanan diğer programları kapatıp yeniden deneyin.',
+  'changeNetwork.stopText.ignored':
+    'O ayardan sonrakiler gönderilmedi. Başka bir değer deneyin veya web arayüzünü kullanın.',
+  'changeNetwork.stopText.locked':
+    'Çok fazla yanlış parola girilmiş. 30 dakika bekleyin: her deneme kilidi uzatabilir.',
+  'changeNetwork.stopText.loginRefused':
+    'Cihaz bilinen bir neden bildirmedi. Girişi web arayüzünde deneyin.',
+  'changeNetwork.stopText.noPermission': 'Bir yönetici hesabı kullanın.',
+  'changeNetwork.stopText.notActivated':
+    'Henüz parolası yok. Web arayüzünden bir parola belirleyin, sonra yeniden tarayın.',
+  'changeNetwork.stopText.notOnWifi': 'Ekipmanla aynı Wi-Fi ağına bağlanın.',
+  'changeNetwork.stopText.otherDevice':
+    '{ip} adresindeki cihazın MAC adresi {detail}; bu, seçtiğiniz cihaz değil. Fişini çekin veya yeniden tarayın.',
+  'changeNetwork.stopText.otherMake':
+    'SADP ile bulunan cihazlar DVRIP kullanmaz. Adresi cihazın web arayüzünden değiştirin.',
+  'changeNetwork.stopText.outOfReach':
+    'Telefon {ip} adresine bağlanamıyor. Adres başka bir alt ağdaysa Wi-Fi ayarlarından telefona o ağda sabit bir adres verin, sonra yeniden tarayın.',
+  'changeNetwork.stopText.portClosed':
+    '{detail} numaralı TCP portu kapalı, bu yüzden parola gönderilmedi. Cihazın web arayüzünü kullanın.',
+  'changeNetwork.stopText.portInUse':
+    '{detail} portunu cihazın başka bir servisi kullanıyor. Farklı bir port seçin.',
+  'changeNetwork.stopText.refused':
+    'Bazı yazılımlar yeni portları yalnızca 1025 ve üzerinde kabul eder. Başka değerler deneyin veya web arayüzünü kullanın.',
+  'changeNetwork.stopText.timeout':
+    'Bağlantı kapandı veya 10 saniye doldu. Cihazın gücünü ve kablosunu kontrol edin.',
+  'changeNetwork.stopText.unidentified':
+    'Tarama kesin bir MAC vermedi. {ip} adresindeki cihazınki {detail}. Devam etmeden önce etiketle karşılaştırın.',
+  'changeNetwork.stopText.unsupported':
+    'Cihaz, uygulamanın anlamadığı bir yanıt verdi. Web arayüzünü kullanın.',
+  'changeNetwork.stopText.wrongPassword':
+    'Bir kez denendi. Birkaç yanlış deneme daha cihazı 30 dakika kilitleyebilir.',
+  'changeNetwork.title': 'Ağ ayarları',
+  'changeNetwork.unchanged': 'Hiçbir şey değiştirilmedi.',
+  'changeNetwork.username': 'Kullanıcı adı',
+  'changeNetwork.verdict.applied': 'Ayarlar değiştirildi',
+  'changeNetwork.verdict.notApplied': 'Uygulanmadı',
+  'changeNetwork.verdict.partlyApplied': 'Kısmen uygulandı',
+  'changeNetwork.verdict.restartNeeded': 'Yeniden başlatma gerekli',
+  'changeNetwork.verdict.unconfirmed': 'Gönderildi, doğrulanmadı',
+  'changeNetwork.verdictText.applied':
+    'Bu cihazı bir kayıt cihazı kullanıyorsa yeni adresi ve portları ona da girin.',
+  'changeNetwork.verdictText.notApplied':
+    'Yeni ayarlar cihazda yok. Tablo şu anki değerleri gösterir.',
+  'changeNetwork.verdictText.partlyApplied':
+    'Cihaz ayarların yalnızca bir kısmını aldı. Tablo şu anki değerleri gösterir.',
+  'changeNetwork.verdictText.restartNeeded':
+    'Bazı ayarlar ancak yeniden başlatınca geçerli olur. Cihazı kapatıp açın, sonra yeniden tarayın.',
+  'changeNetwork.verdictText.unconfirmed':
+    'Cihaz yeni ayarları göstermedi. Yeniden başlıyor ya da telefonun duyamadığı bir alt ağda olabilir. Eski adresi de yeni adresi de dolu sayın.',
+  'changeNetwork.wanted': 'İstenen',
   'common.cancel': 'Vazgeç',
   'common.delete': 'Sil',
   'common.edit': 'Düzenle',
@@ -494,6 +624,60 @@ export const tr: Catalogue = {
   'signature.party.customer': 'Müşteri',
   'signature.party.technician': 'Teknisyen',
   'signature.unsigned': 'İmzala',
+  'storage.add': 'Grup ekle',
+  'storage.channels': 'Kanal sayısı',
+  'storage.codec': 'Kodek',
+  'storage.codec.hint':
+    '+ işaretli akıllı kodekler önerilen bit hızını %40 düşürür.',
+  'storage.dayCount': '{count, plural, =0 {Bir günden az} other {# gün}}',
+  'storage.defaultName': 'Grup {number}',
+  'storage.delete.button': 'Grubu sil',
+  'storage.delete.title': '“{name}” silinsin mi?',
+  'storage.empty.text': 'Grup, aynı ayarlarla kayıt yapan kameralardan oluşur.',
+  'storage.empty.title': 'İlk grubunuzu ekleyin',
+  'storage.estimate': 'Tahmin',
+  'storage.form.edit': 'Grubu düzenle',
+  'storage.form.new': 'Yeni grup',
+  'storage.fps': 'Kare hızı (fps)',
+  'storage.fps.hint': '{standard} için en çok {max}.',
+  'storage.given.days': 'Saklanacak gün sayısı',
+  'storage.given.diskTb': 'Disk boyutu (TB)',
+  'storage.group': 'Grup',
+  'storage.groups': 'Kamera grupları',
+  'storage.mode': 'Hesaplanacak',
+  'storage.mode.days': 'Saklama süresi',
+  'storage.mode.disk': 'Disk boyutu',
+  'storage.motion': 'Hareket',
+  'storage.motion.high': 'Yüksek',
+  'storage.motion.hint':
+    'Bit hızının %{percent} kadarı sayılır. Sabit bit hızı için Yüksek seçin.',
+  'storage.motion.low': 'Düşük',
+  'storage.motion.medium': 'Orta',
+  'storage.name': 'Ad',
+  'storage.override': 'Kendi bit hızınız (kbps)',
+  'storage.override.hint':
+    'Kamera başına. Önerileni kullanmak için boş bırakın.',
+  'storage.perDay': 'Günlük',
+  'storage.recordings': 'Kayıtlar',
+  'storage.resolution': 'Çözünürlük',
+  'storage.result.days': 'Diskin saklama süresi',
+  'storage.result.disk': 'Gereken disk',
+  'storage.rounding':
+    'Disk yukarı, gün aşağı yuvarlanır. Disklerin satıldığı gibi 1 TB, 1.000 GB sayılır; kayıt cihazı aynı diski yaklaşık %9 daha küçük gösterir.',
+  'storage.standard': 'Video standardı',
+  'storage.suggested': 'Önerilen bit hızı',
+  'storage.title': 'Depolama hesabı',
+  'storage.typical':
+    'Önerilen bit hızları tipik değerlerdir, üreticiye ait değildir. Kesin sonuç için kameranın kendi değerini girin.',
+  'storage.worst': 'Sürekli hareket',
+  'tools.detail.PortChecker': 'Bir sahanın veya cihazın açık portlarını görün',
+  'tools.detail.StorageCalculator':
+    'Gün sayısına göre disk veya diske göre gün sayısı',
+  'tools.detail.WarrantyLookup':
+    'Yazılan veya taranan seri numarasını sorgulayın',
+  'tools.name.PortChecker': 'Port kontrolü',
+  'tools.name.StorageCalculator': 'Depolama hesabı',
+  'tools.name.WarrantyLookup': 'Garanti',
   'tools.title': 'Araçlar',
   'unit.firmware': 'Yazılım sürümü',
   'unit.fromNetwork': 'Ağdan seç',
@@ -536,6 +720,28 @@ export const tr: Catalogue = {
   'unit.warning.probableDuplicateIp':
     'Ağdaki başka bir cihaz da büyük olasılıkla bu IP adresini kullanıyor.',
   'unit.warning.takenOut': 'Bu cihaz bu işte daha önce değiştirilmişti.',
+  'warranty.endDate': 'Bitiş tarihi',
+  'warranty.lookUp': 'Sorgula',
+  'warranty.model': 'Model',
+  'warranty.serial': 'Seri numarası',
+  'warranty.serial.hint': 'Yalnızca seri numarası gönderilir.',
+  'warranty.setAddress': 'Servis adresini ayarla',
+  'warranty.status.active': 'Garanti kapsamında',
+  'warranty.status.expired': 'Garanti süresi dolmuş',
+  'warranty.status.void': 'Garanti geçersiz',
+  'warranty.text.noService':
+    'Sorgu yapılmadı. Servis adresini distribütörünüzden isteyin.',
+  'warranty.text.notFound':
+    'Serviste {serial} için kayıt yok. Etiketle karşılaştırın veya satıcıya sorun.',
+  'warranty.text.notUnderstood':
+    'Servis adresi yanlış olabilir veya bu Wi-Fi önce oturum açmanızı istiyor olabilir.',
+  'warranty.text.unavailable':
+    'Telefonun internet bağlantısını kontrol edip yeniden deneyin.',
+  'warranty.title': 'Garanti',
+  'warranty.title.noService': 'Garanti servisi ayarlanmamış',
+  'warranty.title.notFound': 'Bulunamadı',
+  'warranty.title.notUnderstood': 'Yanıt anlaşılamadı',
+  'warranty.title.unavailable': 'Garanti servisi yanıt vermiyor',
   'web.duplicate':
     'Bu adresi başka bir cihaz da kullanıyor; açılan sayfa diğerine ait olabilir. Oturum açmadan veya bir şey değiştirmeden önce birini çıkarın.',
   'web.failed':
