@@ -498,7 +498,7 @@ export const ar: Catalogue = {
   'scanner.scan': 'فحص',
   'scanner.search': 'بحث',
   'scanner.search.clear': 'مسح البحث',
-  'scanner.search.hint': 'IP أو الطراز أو التسلسلي أو MAC',
+  'scanner.search.hint': 'الطراز أو التسلسلي أو IP أو MAC',
   'scanner.stop': 'إيقاف',
   'scanner.tip.guest':
     'شبكة Wi-Fi للضيوف لا تصل إلى المعدات. اتصل بالشبكة الرئيسية.',
@@ -724,16 +724,16 @@ export const ar: Catalogue = {
   'warranty.title.notFound': 'غير موجود',
   'warranty.title.notUnderstood': 'تعذّر فهم الرد',
   'warranty.title.unavailable': 'خدمة الضمان لا تستجيب',
-  'web.duplicate':
-    'لجهاز آخر العنوان نفسه، فقد تكون الصفحة صفحته. افصل أحدهما قبل تسجيل الدخول أو تغيير أي شيء.',
   'web.failed':
     'لم يُفتح {address}. قد يكون الجهاز مطفأً، أو يستخدم منفذًا آخر، أو يتطلب HTTPS بشهادة لا يثق بها الهاتف.',
   'web.loading': 'جارٍ فتح {address}',
-  'web.noAddress':
+  'web.obstacle.duplicate':
+    'لجهاز آخر العنوان نفسه، فقد تكون الصفحة صفحته. افصل أحدهما قبل تسجيل الدخول أو تغيير أي شيء.',
+  'web.obstacle.noAddress':
     'ليس للجهاز عنوان IP بعد، فلا صفحة لفتحها. تحقق من DHCP في الموجّه ثم أعد فحص الجهاز.',
-  'web.openAnyway': 'الفتح على أي حال',
-  'web.outOfReach':
+  'web.obstacle.outOfReach':
     'الجهاز على شبكة فرعية أخرى، فالأرجح ألا تُفتح صفحته. عيّن في إعدادات Wi-Fi بالهاتف عنوانًا ثابتًا ضمن شبكة {ip} الفرعية ثم أعد فحص الجهاز.',
+  'web.openAnyway': 'الفتح على أي حال',
   'web.reload': 'إعادة التحميل',
   'web.tryOther': 'جرّب {address}',
 };

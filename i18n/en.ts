@@ -1066,16 +1066,16 @@ export const en = {
   'warranty.title.notFound': 'Not found',
   'warranty.title.notUnderstood': 'The answer was not understood',
   'warranty.title.unavailable': 'The warranty service is not answering',
-  'web.duplicate':
-    'Another device has this address, so the page may be the other one’s. Unplug one of them before you sign in or change anything.',
   'web.failed':
     '{address} did not open. The device may be off, use another port, or need HTTPS with a certificate that the phone does not trust.',
   'web.loading': 'Opening {address}',
-  'web.noAddress':
+  'web.obstacle.duplicate':
+    'Another device has this address, so the page may be the other one’s. Unplug one of them before you sign in or change anything.',
+  'web.obstacle.noAddress':
     'The device has no IP address yet, so it has no page to open. Check the router’s DHCP, then rescan the device.',
-  'web.openAnyway': 'Open anyway',
-  'web.outOfReach':
+  'web.obstacle.outOfReach':
     'The device is on another subnet, so its page will probably not open. In the phone’s Wi-Fi settings, set a static address in the subnet of {ip}, then rescan the device.',
+  'web.openAnyway': 'Open anyway',
   'web.reload': 'Reload',
   'web.tryOther': 'Try {address}',
 };

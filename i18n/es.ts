@@ -753,16 +753,16 @@ export const es: Catalogue = {
   'warranty.title.notFound': 'No encontrado',
   'warranty.title.notUnderstood': 'No se entendió la respuesta',
   'warranty.title.unavailable': 'El servicio de garantía no responde',
-  'web.duplicate':
-    'Otro dispositivo tiene esta dirección, así que la página puede ser la suya. Desconecte uno antes de iniciar sesión o cambiar algo.',
   'web.failed':
     '{address} no se abrió. Puede que el dispositivo esté apagado, use otro puerto o exija HTTPS con un certificado en el que el teléfono no confía.',
   'web.loading': 'Abriendo {address}',
-  'web.noAddress':
+  'web.obstacle.duplicate':
+    'Otro dispositivo tiene esta dirección, así que la página puede ser la suya. Desconecte uno antes de iniciar sesión o cambiar algo.',
+  'web.obstacle.noAddress':
     'El dispositivo aún no tiene dirección IP, así que no hay página que abrir. Revise el DHCP del router y vuelva a buscarlo.',
-  'web.openAnyway': 'Abrir de todos modos',
-  'web.outOfReach':
+  'web.obstacle.outOfReach':
     'El dispositivo está en otra subred y es probable que su página no se abra. En los ajustes de Wi-Fi del teléfono, ponga una dirección fija en la subred de {ip} y vuelva a buscarlo.',
+  'web.openAnyway': 'Abrir de todos modos',
   'web.reload': 'Recargar',
   'web.tryOther': 'Probar {address}',
 };

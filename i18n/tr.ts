@@ -527,7 +527,7 @@ export const tr: Catalogue = {
   'scanner.tip.protocols': 'Üç protokolü de açın.',
   'scanner.tip.vlan':
     'Başka bir VLAN’daki kameraların adreslerini “Ek adresler” alanına girin.',
-  'scanner.title': 'Tarayıcı',
+  'scanner.title': 'Tarama',
   'scanner.unknownModel': 'Model bilinmiyor',
   'scanner.word.camera': 'Kamera',
   'scanner.word.inferred': 'tahmini',
@@ -742,16 +742,16 @@ export const tr: Catalogue = {
   'warranty.title.notFound': 'Bulunamadı',
   'warranty.title.notUnderstood': 'Yanıt anlaşılamadı',
   'warranty.title.unavailable': 'Garanti servisi yanıt vermiyor',
-  'web.duplicate':
-    'Bu adresi başka bir cihaz da kullanıyor; açılan sayfa diğerine ait olabilir. Oturum açmadan veya bir şey değiştirmeden önce birini çıkarın.',
   'web.failed':
     '{address} açılmadı. Cihaz kapalı olabilir, başka bir port kullanıyor veya telefonun güvenmediği bir sertifikayla HTTPS istiyor olabilir.',
   'web.loading': '{address} açılıyor',
-  'web.noAddress':
+  'web.obstacle.duplicate':
+    'Bu adresi başka bir cihaz da kullanıyor; açılan sayfa diğerine ait olabilir. Oturum açmadan veya bir şey değiştirmeden önce birini çıkarın.',
+  'web.obstacle.noAddress':
     'Cihazın henüz IP adresi yok; açılacak bir sayfası da yok. Yönlendiricinin DHCP’sini kontrol edip cihazı yeniden tarayın.',
-  'web.openAnyway': 'Yine de aç',
-  'web.outOfReach':
+  'web.obstacle.outOfReach':
     'Cihaz başka bir alt ağda; sayfası büyük olasılıkla açılmaz. Telefonun Wi-Fi ayarlarında {ip} ile aynı alt ağda sabit bir adres belirleyin, ardından cihazı yeniden tarayın.',
+  'web.openAnyway': 'Yine de aç',
   'web.reload': 'Yenile',
   'web.tryOther': '{address} adresini dene',
 };
