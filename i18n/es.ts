@@ -198,6 +198,20 @@ export const es: Catalogue = {
   'common.retry': 'Reintentar',
   'common.save': 'Guardar',
   'common.unknown': 'Desconocido',
+  'company.address': 'Dirección',
+  'company.email': 'Correo electrónico',
+  'company.email.wrong':
+    'Escriba una dirección de correo, por ejemplo {example}.',
+  'company.intro':
+    'Se imprimen en la cabecera de cada informe que emita a partir de ahora.',
+  'company.logo': 'Logotipo',
+  'company.logo.choose': 'Elegir logotipo',
+  'company.logo.hint':
+    'Use uno con fondo blanco: las partes transparentes pueden salir negras.',
+  'company.logo.remove': 'Quitar logotipo',
+  'company.name': 'Nombre de la empresa',
+  'company.phone': 'Teléfono',
+  'company.title': 'Datos de la empresa',
   'date.choose': 'Elegir fecha',
   'date.clear': 'Borrar',
   'device.advertisedHost': 'Dirección anunciada',
@@ -283,6 +297,57 @@ export const es: Catalogue = {
   'issuedRecord.shared': 'Última exportación: {time}.',
   'issuedRecord.useCredit': 'Sin marca de agua (quedan {count})',
   'issuedRecord.watermarked': 'Las copias llevan marca de agua.',
+  'jobEditor.address': 'Dirección',
+  'jobEditor.cameraModel': 'Modelo de cámara',
+  'jobEditor.cameraModel.hint': 'Cada punto puede llevar otro distinto.',
+  'jobEditor.customer': 'Cliente',
+  'jobEditor.headroomPct': 'Margen de escena (%)',
+  'jobEditor.headroomPct.hint':
+    'Extra para escenas con movimiento, lluvia y ruido nocturno.',
+  'jobEditor.mainKbps': 'Flujo principal (kbps)',
+  'jobEditor.method.cloud': 'Nube',
+  'jobEditor.method.dvr': 'DVR',
+  'jobEditor.method.nvr': 'NVR',
+  'jobEditor.method.sdCard': 'Tarjeta SD',
+  'jobEditor.phone': 'Teléfono',
+  'jobEditor.profile': 'Perfil de tasa de bits',
+  'jobEditor.recordingMethod': 'Método de grabación',
+  'jobEditor.remoteViewers': 'Espectadores remotos',
+  'jobEditor.remoteViewers.hint':
+    'Personas que miran a la vez desde fuera del sitio.',
+  'jobEditor.subKbps': 'Flujo secundario (kbps)',
+  'jobEditor.system': 'Sistema previsto',
+  'jobEditor.technician': 'Técnico',
+  'jobEditor.title.edit': 'Editar trabajo',
+  'jobEditor.title.new': 'Nuevo trabajo',
+  'jobs.delete.failed.text':
+    'Reinicie la aplicación. Si el trabajo sigue en la lista, elimínelo de nuevo.',
+  'jobs.delete.failed.title': 'No se eliminó todo',
+  'jobs.delete.neverShared': '{reportId} (nunca compartida: es la única copia)',
+  'jobs.delete.signed': 'También se borran estas actas firmadas:',
+  'jobs.delete.text':
+    'Sus puntos, fotos, mediciones e informes se borran de este teléfono. No se puede deshacer.',
+  'jobs.delete.title': '¿Eliminar «{customer}»?',
+  'jobs.delete.unknown':
+    'No se puede leer, así que podría contener actas firmadas.',
+  'jobs.empty.text':
+    'Un trabajo abarca un sitio: sus puntos de cámara, mediciones, entrega e informes.',
+  'jobs.empty.title': 'Cree su primer trabajo',
+  'jobs.failed':
+    'El teléfono no pudo leer sus trabajos. No se ha cambiado nada.',
+  'jobs.loading': 'Leyendo sus trabajos…',
+  'jobs.new': 'Nuevo trabajo',
+  'jobs.noMatch':
+    'Ningún trabajo coincide. Revise el texto o borre la búsqueda.',
+  'jobs.problem.damaged': 'Dañado',
+  'jobs.problem.newer': 'Requiere una versión más reciente',
+  'jobs.problem.unreadable': 'No se pudo leer',
+  'jobs.search': 'Buscar por cliente o dirección',
+  'jobs.status.draft': 'Borrador',
+  'jobs.status.installed': 'Instalado',
+  'jobs.status.surveyed': 'Estudiado',
+  'jobs.title': 'Trabajos',
+  'jobs.unnamed': 'Trabajo {code}',
   'labels.aim':
     'Apunte la cámara al código QR o al código de barras del número de serie.',
   'labels.camera.denied':
@@ -333,6 +398,122 @@ export const es: Catalogue = {
   'linking.skip': 'Saltar',
   'linking.title': 'Vincular',
   'linking.undo': 'Deshacer',
+  'overview.addPoint': 'Añadir punto',
+  'overview.delete.defects': 'Sus defectos quedan en el trabajo, sin punto.',
+  'overview.delete.device': 'El vínculo con el dispositivo instalado {device}',
+  'overview.delete.photos': 'Fotos: {count}',
+  'overview.delete.readings': 'Mediciones del enlace: {count}',
+  'overview.delete.replacements': 'Dispositivos sustituidos: {count}',
+  'overview.delete.text': 'No se puede deshacer.',
+  'overview.delete.title': '¿Eliminar «{name}»?',
+  'overview.delete.with': 'También se borra:',
+  'overview.handover': 'Entrega',
+  'overview.installed': 'Instalado',
+  'overview.leftOut': 'Excluido',
+  'overview.measureSite': 'Medir el sitio',
+  'overview.noPositions': 'Añada un punto por cada lugar donde irá una cámara.',
+  'overview.opening': 'Abriendo el trabajo…',
+  'overview.photos': '{count, plural, one {# foto} other {# fotos}}',
+  'overview.positions': 'Puntos ({count})',
+  'overview.problem.damaged':
+    'El último guardado de este trabajo está dañado. La copia anterior puede estar intacta: solo le falta el último cambio.',
+  'overview.problem.newer':
+    'Una versión más reciente de la aplicación guardó este trabajo. Actualícela para abrirlo. No se ha cambiado nada.',
+  'overview.problem.unreadable':
+    'El teléfono no pudo leer este trabajo. No se ha cambiado nada.',
+  'overview.reports': 'Informes',
+  'overview.restore': 'Abrir la copia anterior',
+  'overview.restore.failed.text':
+    'Los archivos del trabajo no han cambiado. Si el teléfono está lleno, libere espacio y vuelva a intentarlo.',
+  'overview.restore.failed.title': 'No se pudo abrir una copia anterior',
+  'overview.site': 'Línea de internet',
+  'overview.site.none': 'Aún sin medir. Use «Medir el sitio» cerca del router.',
+  'overview.title': 'Trabajo',
+  'overview.upload': 'Subida necesaria',
+  'overview.upload.cloud':
+    'Grabación en la nube. Cámaras: {cameras}. Espectadores remotos: {viewers}.',
+  'overview.upload.fail': 'No conforme',
+  'overview.upload.local':
+    'La grabación queda en el sitio, así que solo cuentan los espectadores remotos: {viewers}.',
+  'overview.upload.measured': 'Medida',
+  'overview.upload.notMeasured': 'Sin medir',
+  'overview.upload.pass': 'Conforme',
+  'overview.upload.required': 'Necesaria',
+  'overview.upload.usable': 'Utilizable ({percent})',
+  'photos.camera.denied':
+    'La aplicación no tiene permiso para usar la cámara. Concédalo en los ajustes del teléfono, o vuelva y añada una foto de la galería.',
+  'photos.camera.done': 'Listo',
+  'photos.camera.shutter': 'Capturar',
+  'photos.camera.taken': 'Fotos hechas: {count}',
+  'photos.camera.title': 'Cámara',
+  'photos.camera.torch': 'Linterna',
+  'photos.camera.unavailable':
+    'No se pudo iniciar la cámara. Cierre cualquier otra aplicación que la use.',
+  'photos.failed.text':
+    'No se pudo leer o guardar la imagen. Si el teléfono está lleno, libere espacio y vuelva a intentarlo.',
+  'photos.failed.title': 'Foto no añadida',
+  'photos.full.text':
+    'Un trabajo admite {most, number} fotos como máximo. Elimine algunas o continúe en otro trabajo.',
+  'photos.full.title': 'No caben más fotos',
+  'photos.label': 'Etiqueta',
+  'photos.labelHint':
+    'La etiqueta de un dispositivo puede mostrar una contraseña. Abra esa foto y márquela para que no salga en los informes.',
+  'photos.library.add': 'Añadir fotos ({count})',
+  'photos.library.adding': 'Añadiendo la foto {number} de {total}…',
+  'photos.library.denied':
+    'La aplicación no tiene permiso para usar la galería. Concédalo en los ajustes del teléfono.',
+  'photos.library.empty': 'No hay fotos que mostrar',
+  'photos.library.emptyText':
+    'Si solo permitió algunas fotos, elija más en los ajustes del teléfono.',
+  'photos.library.failed': 'No se pudo leer la galería.',
+  'photos.library.loading': 'Leyendo la galería…',
+  'photos.library.title': 'Galería',
+  'photos.phase.installed': 'Instalación',
+  'photos.phase.survey': 'Estudio',
+  'photos.photo': 'Foto {number}',
+  'photos.pick': 'De la galería',
+  'photos.take': 'Hacer foto',
+  'photos.viewer.delete': 'Eliminar foto',
+  'photos.viewer.deleteQuestion': '¿Eliminar esta foto?',
+  'photos.viewer.export': 'Guardar en la galería',
+  'photos.viewer.exportFailed':
+    'No se pudo guardar la copia. Si el teléfono está lleno, libere espacio y vuelva a intentarlo.',
+  'photos.viewer.exported':
+    'Hay una copia en la galería del teléfono. Sus copias de seguridad pueden incluirla.',
+  'photos.viewer.phase': 'Tipo de foto',
+  'photos.viewer.showsLabel': 'Muestra la etiqueta de un dispositivo',
+  'photos.viewer.showsLabel.hint':
+    'No sale en ningún informe, ya que una etiqueta puede mostrar una contraseña.',
+  'photos.viewer.title': 'Foto',
+  'point.accuracy': 'Por GPS, con precisión de {distance}',
+  'point.bitrate.hint': 'Déjelo vacío para usar la tasa del trabajo.',
+  'point.cabled': 'Cableado',
+  'point.cabled.hint': 'Una cámara cableada no recibe valoración de Wi-Fi.',
+  'point.camera': 'Cámara',
+  'point.coordinates': 'Latitud, longitud',
+  'point.coordinates.wrong':
+    'Escriba la latitud (de −90 a 90) y luego la longitud (de −180 a 180), por ejemplo {example}.',
+  'point.full.text':
+    'Un trabajo admite {most, number} puntos como máximo. Continúe en otro trabajo.',
+  'point.full.title': 'No caben más puntos',
+  'point.link': 'Enlace Wi-Fi',
+  'point.locate': 'Usar GPS',
+  'point.locate.denied':
+    'La aplicación no tiene permiso de ubicación. Escriba o pegue las coordenadas, o concédalo en los ajustes del teléfono.',
+  'point.locate.failed':
+    'Sin señal GPS. Compruebe que la ubicación está activada y pruebe a cielo abierto, o escriba o pegue las coordenadas.',
+  'point.location': 'Ubicación',
+  'point.measure': 'Medir enlace',
+  'point.name': 'Nombre',
+  'point.next': 'Guardar y añadir otro',
+  'point.notes': 'Notas',
+  'point.numbered': 'Punto {number}',
+  'point.override': 'Otro modelo de cámara',
+  'point.override.hint': 'Déjelo vacío para usar la cámara del trabajo.',
+  'point.photos': 'Fotos',
+  'point.saved': 'Se guardó «{name}».',
+  'point.title.edit': 'Punto',
+  'point.title.new': 'Nuevo punto',
   'positionHandover.checks': 'Comprobaciones',
   'positionHandover.device': 'Dispositivo instalado',
   'positionHandover.leaveOut': 'Excluir',
@@ -679,6 +860,19 @@ export const es: Catalogue = {
   'storage.typical':
     'Las tasas sugeridas son valores típicos, no de un fabricante. Escriba la de la cámara para un resultado firme.',
   'storage.worst': 'Movimiento continuo',
+  'storageNotice.afresh': 'Empezar con ajustes nuevos',
+  'storageNotice.afresh.text':
+    'Tendrá que volver a introducir los datos de la empresa, las direcciones de servicios y los grupos de cámaras. Los trabajos no se ven afectados.',
+  'storageNotice.damaged':
+    'Sus ajustes están dañados. Se dejan como están y los cambios en ellos no se guardan.',
+  'storageNotice.newer':
+    'Una versión más reciente de la aplicación guardó sus ajustes. Actualícela; hasta entonces, los cambios en ellos no se guardan.',
+  'storageNotice.notSaved':
+    'Su último cambio en los ajustes no se guardó. Libere espacio y vuelva a intentarlo.',
+  'storageNotice.slow':
+    'Sus ajustes aún se están leyendo. Sustituirán a los que cambie ahora.',
+  'storageNotice.unreadable':
+    'El teléfono no pudo leer sus ajustes. Se dejan como están y los cambios en ellos no se guardan.',
   'tools.detail.PortChecker':
     'Vea qué puertos de un sitio o dispositivo están abiertos',
   'tools.detail.StorageCalculator':
