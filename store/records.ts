@@ -7,6 +7,7 @@ import {jobCache, nextIssue} from './drafts';
 import {editJob, jobFolder} from './jobs';
 import {spendCredit} from './rewards';
 import type {Thunk} from './store';
+import {tidyUp} from './tidyUp';
 
 /**
  * Resolves to the new record's id. The counter moves in the same write that
@@ -67,11 +68,12 @@ export const exportRecord =
     if (clean) {
       await rewriteRecord(platform, {from: kept, path, watermark: false}, work);
     }
+    const name = `${record.reportId}.pdf`;
     const sent = await platform.sharing[by]({
       path,
-      name: `${record.reportId}.pdf`,
+      name,
       mimeType: 'application/pdf',
-    });
+    }).finally(() => clean && tidyUp(platform.files.remove(path)));
     if (sent && clean) {
       dispatch(spendCredit());
     }

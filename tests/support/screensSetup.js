@@ -9,3 +9,9 @@ jest.mock('remx', () => {
 });
 require('react-native-reanimated').setUpTests();
 require('react-native-navigation/Mock').mockNativeComponents();
+
+// Under Jest, the swipeable row's own worklets are not compiled as on a phone.
+const reportError = console.error;
+console.error = (...words) =>
+  String(words[0]).includes('callbacks in the gesture are worklets') ||
+  reportError(...words);

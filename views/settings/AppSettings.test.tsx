@@ -1,5 +1,14 @@
 import {createPhoneState} from '../../stand-ins/phone';
-import {dontSee, launch, press, see, tab, type} from '../../tests/support/app';
+import {
+  dontSee,
+  fact,
+  launch,
+  pass,
+  press,
+  see,
+  tab,
+  type,
+} from '../../tests/support/app';
 
 test('the app follows the phone’s language until another is chosen', async () => {
   await launch({locale: 'tr-TR'});
@@ -47,4 +56,20 @@ test('saved device passwords can be forgotten', async () => {
   await press('Forget all passwords');
   expect(phone.keychain.size).toBe(0);
   dontSee('Forget all passwords');
+});
+
+test('a video hides the ads for 30 minutes', async () => {
+  await launch();
+  await press('Hide ads');
+  await press('30 minutes without ads');
+  await pass(7000);
+  dontSee('Hide ads');
+  await tab('settings');
+  expect(fact('Ad-free time left')).toBe('30 min');
+
+  await pass(29 * 60_000);
+  expect(fact('Ad-free time left')).toBe('1 min');
+  await pass(60_000);
+  await tab('scanner');
+  see('Hide ads');
 });

@@ -15,6 +15,7 @@ import {
   settingsChanged,
   themeChoices,
 } from '../../store/settings';
+import {StorageNotice} from '../storage-notice/StorageNotice';
 import {AdStatus} from './AdStatus';
 import {messages} from './messages';
 import {SavedLogins} from './SavedLogins';
@@ -27,6 +28,7 @@ export const AppSettings: FC = () => {
   const {appVersion, model} = useApp().platform.system;
   return (
     <Screen title={t(messages.title)}>
+      <StorageNotice />
       <Rows>
         <ListRow
           icon="shop"

@@ -1,0 +1,285 @@
+import {act} from '@testing-library/react-native';
+import {verifyRecord} from '../../reports';
+import {bytesOfDataUri, plainDarkroom} from '../../stand-ins/pictures';
+import {editJob, jobFolder} from '../../store/jobs';
+import {
+  back,
+  dontSee,
+  launch,
+  pass,
+  press,
+  see,
+  shown,
+  type,
+  until,
+} from '../../tests/support/app';
+import {buildJob, openJob} from '../../tests/support/jobs';
+import {
+  issue,
+  openPreview,
+  share,
+  signOnScreen,
+} from '../../tests/support/signing';
+
+const at = '2027-01-06T14:00:00+03:00';
+const jobId = '3fa91c2e-0000-4000-8000-000000000000';
+const photo = {
+  id: 'photo-1',
+  pointId: 'point-1',
+  fileUri: 'photos/1.jpg',
+  phase: 'installed',
+};
+
+const openReports = async (parts = {}, options = {}) => {
+  const launched = await launch(options);
+  const {files} = launched;
+  await openJob(
+    launched,
+    buildJob(2, {
+      job: {id: jobId},
+      handovers: [
+        {
+          id: 'h1',
+          pointId: 'point-1',
+          deviceSerial: 'K12345678',
+          deviceIp: '192.168.1.21',
+          source: 'typed',
+          at,
+        },
+      ],
+      ...parts,
+    }),
+  );
+  await files.writeBytes(
+    `${jobFolder(files, jobId)}/${photo.fileUri}`,
+    bytesOfDataUri(plainDarkroom(files).scene(0)),
+  );
+  await press('Reports');
+  return launched;
+};
+
+const verified = async ({app, files}, bytes) => {
+  await files.writeBytes('/received.pdf', bytes);
+  let result;
+  verifyRecord(app.platform, '/received.pdf').then(
+    verification => (result = verification),
+    error => (result = error),
+  );
+  while (!result) {
+    await pass();
+  }
+  return result;
+};
+
+const stored = ({store}) => store.getState().jobs.open[jobId];
+
+test('a record signed on the screen is issued, shared, and verifies', async () => {
+  const launched = await openReports({photos: [photo]});
+  see(/1 position has no device yet. No outcome is chosen/);
+  await openPreview();
+  dontSee('Hide ads');
+  await signOnScreen('Customer', 'Customer 1');
+  await press('Technician: Sign');
+  await press('Signature: Absent');
+  await press('Save');
+  await until('Technician: Absent');
+  await issue();
+  see('Signed');
+  see('Never shared');
+
+  const {name, bytes} = await share(launched);
+  dontSee('Never shared');
+  const {reportId, fingerprint, content, pagesCompared} = await verified(
+    launched,
+    bytes,
+  );
+  expect(reportId).toMatch(/^3FA91C-\d{8}-01$/);
+  expect(name).toBe(`${reportId}.pdf`);
+  expect(pagesCompared).toBe(true);
+  expect(content.signatures).toMatchObject({
+    customer: {
+      name: 'Customer 1',
+      method: 'screen',
+      strokes: [expect.arrayContaining([200, 80])],
+    },
+    technician: {name: 'Technician 1', method: 'absent'},
+  });
+  expect(stored(launched).records).toMatchObject([
+    {fingerprint, bytes: bytes.length},
+  ]);
+  expect(stored(launched).signing).toBeUndefined();
+});
+
+test('an empty box is not a signature', async () => {
+  await openReports();
+  await openPreview();
+  await press('Customer: Sign');
+  await press('Save');
+  see('This is required.');
+  see(/Draw the signature in the box/);
+});
+
+test('a change to what was signed clears the signatures, and a stray option does not', async () => {
+  const launched = await openReports();
+  await openPreview();
+  await signOnScreen('Customer', 'Customer 1');
+  await back();
+
+  await press('Report language: Türkçe');
+  await until(/given with other options/);
+  await press('Use the options that were signed');
+  await openPreview();
+  see('Customer: On screen');
+  await back();
+  await back();
+
+  await act(() =>
+    launched.store.dispatch(
+      editJob(jobId, file => void (file.points[0].notes = 'Moved.')),
+    ),
+  );
+  await press('Reports');
+  await until(/the signatures were cleared/);
+  await openPreview();
+  see('Customer: Sign');
+});
+
+test('a later record names the one it replaces, which stays as it was', async () => {
+  const launched = await openReports({photos: [photo]});
+  await openPreview();
+  await issue();
+  const first = await share(launched);
+  await back();
+  await act(() =>
+    launched.store.dispatch(editJob(jobId, file => void (file.photos = []))),
+  );
+  await type('Signer name', 'Customer 2');
+  await openPreview();
+  await issue();
+  const second = await verified(launched, (await share(launched)).bytes);
+  const firstId = first.name.replace('.pdf', '');
+  expect(second.reportId).toMatch(/-02$/);
+  expect(second.content.replaces).toBe(firstId);
+
+  await back();
+  await press(firstId);
+  see('Replaced');
+  expect((await share(launched)).bytes).toEqual(first.bytes);
+});
+
+test('a full disk issues nothing and keeps the signatures', async () => {
+  const launched = await openReports();
+  await openPreview();
+  await signOnScreen('Customer', 'Customer 1');
+  launched.files.setFull(true);
+  await press('Issue');
+  await press('Issue');
+  await until(/The PDF could not be made/);
+  expect(stored(launched)).toMatchObject({records: [], reportCounter: 0});
+  expect(
+    launched.files.paths().filter(path => path.includes('/records/')),
+  ).toEqual([]);
+
+  launched.files.setFull(false);
+  await issue();
+  see('Signed');
+});
+
+test('a missing photo is named, and leaving photos out is a way on', async () => {
+  await openReports({photos: [{...photo, fileUri: 'photos/gone.jpg'}]});
+  await until(/A photo of “Position 1” is missing/);
+  await press('Include photos');
+  await openPreview();
+  expect(shown().getByTestId('pdf').props.path).toMatch(/\.pdf$/);
+});
+
+test('smaller photos are offered only where the file would pass 20 MB', async () => {
+  const small = bytesOfDataUri(plainDarkroom().scene(0));
+  const launched = await openReports(
+    {photos: [photo]},
+    {
+      adapt({platform}) {
+        platform.pictures.shrink = (_source, target) =>
+          platform.files.writeBytes(target, small);
+        platform.files.sha256 = async path =>
+          String(await platform.files.size(path)).padStart(64, '0');
+      },
+    },
+  );
+  await until(/^Expected size: \d+ kB/);
+  dontSee('Smaller photos');
+
+  const large = new Uint8Array(21e6);
+  large.set(small.subarray(0, -2));
+  large.set(small.subarray(-2), large.length - 2);
+  await launched.files.writeBytes(
+    `${jobFolder(launched.files, jobId)}/${photo.fileUri}`,
+    large,
+  );
+  await type('Signer name', 'Customer 1');
+  await until('Expected size: 21 MB');
+  await press('Smaller photos');
+  await until(/^Expected size: \d+ kB/);
+});
+
+describe('the watermark', () => {
+  const hasWatermark = ({bytes}) =>
+    Buffer.from(bytes).includes('/Stamp /Watermark');
+  const watchVideo = async () => {
+    await press('Remove it');
+    await press('One PDF without the watermark');
+  };
+  const issued = async options => {
+    const launched = await openReports({}, options);
+    await openPreview();
+    await issue();
+    return launched;
+  };
+
+  test('acceptance check 11: an export is watermarked, but for the one after a video', async () => {
+    const launched = await issued();
+    const marked = await share(launched);
+    await watchVideo();
+    await until('Without the watermark (1 left)');
+    const clean = await share(launched);
+    const again = await share(launched);
+    expect([marked, clean, again].map(hasWatermark)).toEqual([
+      true,
+      false,
+      true,
+    ]);
+
+    const {reportId, fingerprint} = await verified(launched, marked.bytes);
+    expect(await verified(launched, clean.bytes)).toMatchObject({
+      reportId,
+      fingerprint,
+    });
+  });
+
+  test('a share that the user backs out of spends no credit', async () => {
+    const launched = await issued();
+    await watchVideo();
+    await until('Without the watermark (1 left)');
+    launched.phone.completesSharing = false;
+    await share(launched);
+    see('Without the watermark (1 left)');
+    see('Never shared');
+  });
+
+  test('a video that is closed early, fails or hangs earns nothing', async () => {
+    const launched = await issued();
+    const earnsNothing = async () => {
+      await until('The video did not finish', 130_000);
+      await press('OK');
+      see('Exports carry a watermark.');
+    };
+    await watchVideo();
+    await back();
+    await earnsNothing();
+    for (const video of [async () => 'failed', () => new Promise(() => {})]) {
+      launched.app.services.ads.showRewarded = video;
+      await watchVideo();
+      await earnsNothing();
+    }
+  });
+});
