@@ -383,6 +383,62 @@ export const es: Catalogue = {
   'labels.title': 'Escanear etiqueta',
   'labels.torch': 'Linterna',
   'labels.typeInstead': 'Escribir el n.º de serie',
+  'line.byHand': 'Introducido a mano',
+  'line.changeServer': 'Cambiar el servidor',
+  'line.download': 'Bajada',
+  'line.form.downMbps': 'Bajada (Mbps)',
+  'line.form.intro':
+    'Los informes marcarán estos valores como introducidos a mano.',
+  'line.form.jitterMs': 'Jitter (ms)',
+  'line.form.latencyMs': 'Latencia (ms)',
+  'line.form.lossPct': 'Pérdida de paquetes (%)',
+  'line.form.title': 'Valores de la línea',
+  'line.form.upMbps': 'Subida (Mbps)',
+  'line.intro':
+    'Sitúese cerca del router, en la Wi-Fi del sitio. La prueba ocupa la línea unos 25 segundos.',
+  'line.isp': 'Proveedor',
+  'line.last': 'Última medición',
+  'line.noServer':
+    'Indique la dirección de un servidor LibreSpeed, o haga otra prueba de velocidad y escriba sus valores.',
+  'line.onMobile.text':
+    'Ahora la prueba mide la red móvil, no la línea del sitio, y puede gastar varios cientos de megabytes.',
+  'line.onMobile.title': 'El teléfono usa datos móviles',
+  'line.overMobile': 'Medido con datos móviles',
+  'line.setServer': 'Indicar un servidor',
+  'line.stage.download': 'Midiendo la bajada…',
+  'line.stage.latency': 'Midiendo la latencia…',
+  'line.stage.upload': 'Midiendo la subida…',
+  'line.start': 'Iniciar prueba',
+  'line.title': 'Medición del sitio',
+  'line.type': 'Escribir los valores',
+  'line.upload': 'Subida',
+  'link.answered': 'Respondidos',
+  'link.channel': 'Canal',
+  'link.finding': 'Buscando el router…',
+  'link.hold': 'Mantenga el teléfono quieto donde irá la cámara.',
+  'link.iosNotice':
+    'El iPhone y el iPad no muestran a las apps la señal Wi-Fi, el canal, la velocidad de enlace ni las redes cercanas. La puntuación se basa en latencia, jitter y pérdida, por lo que es un intervalo. La puntuación completa requiere Android.',
+  'link.item.channel': 'canal',
+  'link.item.linkRate': 'velocidad de enlace',
+  'link.item.signal': 'señal',
+  'link.linkRate': 'Velocidad de enlace',
+  'link.missing': 'Sin medir: {items}',
+  'link.noAnswer':
+    'No hay puntuación. O aquí no hay enlace, o el router ignora los sondeos. Mida junto al router para saberlo.',
+  'link.outOf': '{score} de 100',
+  'link.probing': 'Sondeo {done} de {total}',
+  'link.score': 'Puntuación',
+  'link.sent': 'Sondeos enviados',
+  'link.separator': '{first}, {second}',
+  'link.signal': 'Señal',
+  'link.stopped': 'Detenido. No se guardó nada.',
+  'link.title': 'Medición del enlace',
+  'link.verdict.cabled': 'Por cable',
+  'link.verdict.fair': 'Regular',
+  'link.verdict.good': 'Buena',
+  'link.verdict.noAnswer': 'El router no respondió',
+  'link.verdict.notMeasured': 'Sin medir',
+  'link.verdict.poor': 'Mala',
   'linking.done': 'Listo',
   'linking.finished': 'No quedan puntos pendientes',
   'linking.link': 'Vincular',
@@ -398,6 +454,51 @@ export const es: Catalogue = {
   'linking.skip': 'Saltar',
   'linking.title': 'Vincular',
   'linking.undo': 'Deshacer',
+  'measuring.again': 'Medir de nuevo',
+  'measuring.at': 'Fecha y hora',
+  'measuring.done': 'Listo',
+  'measuring.fault.backgrounded':
+    'La app salió de la pantalla, lo que altera los tiempos. Manténgala abierta e inténtelo de nuevo.',
+  'measuring.fault.denied':
+    'El teléfono no deja que la app acceda a esta red. Permita el acceso a la red local en sus ajustes y desactive cualquier VPN.',
+  'measuring.fault.failed':
+    'La conexión falló. Revise la dirección y si esta Wi-Fi tiene página de acceso, e inténtelo de nuevo.',
+  'measuring.fault.needsHttps':
+    'Este teléfono no permite HTTP sin cifrar con ese servidor. Use su dirección https.',
+  'measuring.fault.networkChanged':
+    'El teléfono perdió la red o cambió de red durante la prueba. Inténtelo de nuevo.',
+  'measuring.fault.noGateway':
+    'Esta Wi-Fi no dio al teléfono la dirección de un router. Revise su DHCP o los ajustes IP del teléfono.',
+  'measuring.fault.noPublicAddress':
+    'El router indica que no tiene dirección pública. Está sin conexión, o detrás de otro router o de la dirección compartida del proveedor, donde no basta con redirigir puertos en él.',
+  'measuring.fault.noServer': 'No hay servidor de prueba de velocidad',
+  'measuring.fault.notOnWifi':
+    'Conéctese a la Wi-Fi del sitio e inténtelo de nuevo.',
+  'measuring.fault.notSpeedTest':
+    'Respondió algo que no es un servidor de prueba de velocidad. Si esta Wi-Fi tiene página de acceso, inicie sesión primero. Si no, revise la dirección del servidor.',
+  'measuring.fault.offline':
+    'El teléfono no tiene conexión. Conéctelo e inténtelo de nuevo.',
+  'measuring.fault.refused':
+    'El servidor rechazó la prueba. Revise su dirección o inténtelo más tarde.',
+  'measuring.fault.routerSilent':
+    'El router no dio su IP WAN. Inténtelo de nuevo o escriba la dirección de su página de estado.',
+  'measuring.fault.serverOnSite':
+    'El servidor está en esta misma red, así que no puede medir la línea de internet. Use uno fuera del sitio.',
+  'measuring.fault.timeout':
+    'El servidor no respondió a tiempo. Revise la conexión a internet e inténtelo de nuevo.',
+  'measuring.fault.unknownHost':
+    'No se encontró ese nombre de host. Revise cómo está escrito y la conexión a internet.',
+  'measuring.fault.unreachable':
+    'No se llega a ese host desde esta red. Revise la dirección e inténtelo de nuevo.',
+  'measuring.fault.uploadRefused':
+    'El servidor rechazó la subida por su tamaño. Su propietario debe permitir peticiones de 8 MB.',
+  'measuring.jitter': 'Jitter',
+  'measuring.latency': 'Latencia',
+  'measuring.loss': 'Pérdida de paquetes',
+  'measuring.notMeasured': 'Sin medir',
+  'measuring.notSaved': 'Esta medición aún no está guardada.',
+  'measuring.nothingSaved': 'No se guardó nada',
+  'measuring.saved': 'Guardado en el trabajo.',
   'overview.addPoint': 'Añadir punto',
   'overview.delete.defects': 'Sus defectos quedan en el trabajo, sin punto.',
   'overview.delete.device': 'El vínculo con el dispositivo instalado {device}',
@@ -514,6 +615,47 @@ export const es: Catalogue = {
   'point.saved': 'Se guardó «{name}».',
   'point.title.edit': 'Punto',
   'point.title.new': 'Nuevo punto',
+  'ports.allBlocked':
+    'Ningún puerto respondió. El host puede estar apagado o tras un cortafuegos, o esta red puede no llegar a él.',
+  'ports.common': 'Comunes',
+  'ports.failed': 'No se comprobaron los puertos',
+  'ports.host': 'Host',
+  'ports.host.hint': 'Un nombre de host, una dirección IP o un enlace pegado.',
+  'ports.host.wrong':
+    'Escriba un nombre de host sin acentos o una dirección IPv4, como {example}.',
+  'ports.legend':
+    'Cerrado: el host rechazó la conexión. Bloqueado: no respondió en 3 segundos.',
+  'ports.maybeOwnAddress':
+    'Si es la dirección del propio sitio, comprobarla desde dentro no prueba nada. Apague la Wi-Fi y repita la prueba.',
+  'ports.over.cellular': 'Comprobado desde este teléfono con datos móviles.',
+  'ports.over.other': 'Comprobado desde este teléfono por cable o VPN.',
+  'ports.over.wifi': 'Comprobado desde este teléfono por Wi-Fi.',
+  'ports.ownAddress':
+    'Esta es la IP WAN del propio sitio. Desde dentro, el resultado no prueba nada sobre el acceso desde internet. Apague la Wi-Fi y repita la prueba.',
+  'ports.port': 'Puerto',
+  'ports.ports': 'Puertos',
+  'ports.ports.backwards':
+    '«{part}» está al revés. Ponga primero el puerto menor.',
+  'ports.ports.empty': 'Escriba un puerto o elija un grupo predefinido.',
+  'ports.ports.hint': 'Por ejemplo, {example}. Hasta {max} puertos TCP.',
+  'ports.ports.notPort':
+    '«{part}» no es un puerto ni un intervalo de 1 a 65535.',
+  'ports.ports.tooMany': 'Compruebe como máximo {max} puertos cada vez.',
+  'ports.presets': 'Predefinidos',
+  'ports.progress': 'Comprobados {done} de {total}',
+  'ports.run': 'Comprobar',
+  'ports.state': 'Estado',
+  'ports.state.blocked': 'Bloqueado',
+  'ports.state.closed': 'Cerrado',
+  'ports.state.open': 'Abierto',
+  'ports.time': 'Tiempo',
+  'ports.title': 'Comprobar puertos',
+  'ports.useWanIp': 'Usar mi IP WAN',
+  'ports.wanIp.carrierGrade':
+    'La dirección WAN del router, {address}, es de CGNAT: el proveedor comparte una dirección pública entre sus clientes. La redirección no funcionará hasta que dé al sitio una propia.',
+  'ports.wanIp.failed': 'No se obtuvo la IP WAN',
+  'ports.wanIp.private':
+    'La dirección WAN del router, {address}, es privada: hay otro router delante. Redirija los puertos también en ese, o póngalo en modo puente.',
   'positionHandover.checks': 'Comprobaciones',
   'positionHandover.device': 'Dispositivo instalado',
   'positionHandover.leaveOut': 'Excluir',

@@ -374,6 +374,62 @@ export const ru: Catalogue = {
   'labels.title': 'Сканировать этикетку',
   'labels.torch': 'Фонарик',
   'labels.typeInstead': 'Ввести номер',
+  'line.byHand': 'Введено вручную',
+  'line.changeServer': 'Сменить сервер',
+  'line.download': 'Загрузка',
+  'line.form.downMbps': 'Загрузка (Mbps)',
+  'line.form.intro':
+    'В отчётах эти значения будут помечены как введённые вручную.',
+  'line.form.jitterMs': 'Джиттер (ms)',
+  'line.form.latencyMs': 'Задержка (ms)',
+  'line.form.lossPct': 'Потери пакетов (%)',
+  'line.form.title': 'Данные канала',
+  'line.form.upMbps': 'Отдача (Mbps)',
+  'line.intro':
+    'Встаньте рядом с роутером, в сети Wi-Fi объекта. Тест занимает канал примерно на 25 секунд.',
+  'line.isp': 'Провайдер',
+  'line.last': 'Последний замер',
+  'line.noServer':
+    'Укажите адрес сервера LibreSpeed или измерьте скорость другим тестом и введите его результаты.',
+  'line.onMobile.text':
+    'Сейчас тест измерит мобильную сеть, а не канал объекта, и может потратить несколько сотен мегабайт.',
+  'line.onMobile.title': 'Телефон в мобильной сети',
+  'line.overMobile': 'Измерено по мобильной сети',
+  'line.setServer': 'Задать сервер',
+  'line.stage.download': 'Замер загрузки…',
+  'line.stage.latency': 'Замер задержки…',
+  'line.stage.upload': 'Замер отдачи…',
+  'line.start': 'Начать тест',
+  'line.title': 'Замер интернета',
+  'line.type': 'Ввести вручную',
+  'line.upload': 'Отдача',
+  'link.answered': 'Получено ответов',
+  'link.channel': 'Канал',
+  'link.finding': 'Поиск роутера…',
+  'link.hold': 'Держите телефон неподвижно там, где будет камера.',
+  'link.iosNotice':
+    'iPhone и iPad не сообщают приложениям сигнал Wi-Fi, канал, скорость связи и соседние сети. Оценка строится на задержке, джиттере и потерях, поэтому дана диапазоном. Для полной оценки нужен Android.',
+  'link.item.channel': 'канал',
+  'link.item.linkRate': 'скорость связи',
+  'link.item.signal': 'сигнал',
+  'link.linkRate': 'Скорость связи',
+  'link.missing': 'Не измерено: {items}',
+  'link.noAnswer':
+    'Оценки нет. Либо здесь нет связи, либо роутер игнорирует запросы. Чтобы это выяснить, измерьте рядом с роутером.',
+  'link.outOf': '{score} из 100',
+  'link.probing': 'Запрос {done} из {total}',
+  'link.score': 'Оценка',
+  'link.sent': 'Отправлено',
+  'link.separator': '{first}, {second}',
+  'link.signal': 'Сигнал',
+  'link.stopped': 'Остановлено. Ничего не сохранено.',
+  'link.title': 'Замер связи',
+  'link.verdict.cabled': 'По кабелю',
+  'link.verdict.fair': 'Средне',
+  'link.verdict.good': 'Хорошо',
+  'link.verdict.noAnswer': 'Роутер не ответил',
+  'link.verdict.notMeasured': 'Не измерено',
+  'link.verdict.poor': 'Плохо',
   'linking.done': 'Готово',
   'linking.finished': 'Все точки закрыты',
   'linking.link': 'Привязать',
@@ -389,6 +445,49 @@ export const ru: Catalogue = {
   'linking.skip': 'Пропустить',
   'linking.title': 'Привязка',
   'linking.undo': 'Отменить',
+  'measuring.again': 'Измерить снова',
+  'measuring.at': 'Время',
+  'measuring.done': 'Готово',
+  'measuring.fault.backgrounded':
+    'Приложение было свёрнуто, а это искажает замер времени. Не сворачивайте его и повторите.',
+  'measuring.fault.denied':
+    'Телефон не пускает приложение в эту сеть. Разрешите в настройках доступ к локальной сети и отключите VPN.',
+  'measuring.fault.failed':
+    'Сбой соединения. Проверьте адрес и нет ли у этой сети Wi-Fi страницы входа, затем повторите.',
+  'measuring.fault.needsHttps':
+    'Этот телефон не разрешает обычный HTTP к этому серверу. Укажите его адрес с https.',
+  'measuring.fault.networkChanged':
+    'Во время замера телефон потерял или сменил сеть. Повторите.',
+  'measuring.fault.noGateway':
+    'Эта сеть Wi-Fi не выдала телефону адрес роутера. Проверьте её DHCP или настройки IP телефона.',
+  'measuring.fault.noPublicAddress':
+    'Роутер сообщает, что у него нет публичного адреса. Он либо не в сети, либо стоит за другим роутером или общим адресом провайдера, и проброс портов только на нём не сработает.',
+  'measuring.fault.noServer': 'Сервер замера скорости не задан',
+  'measuring.fault.notOnWifi': 'Подключитесь к Wi-Fi объекта и повторите.',
+  'measuring.fault.notSpeedTest':
+    'Ответил не сервер замера скорости. Если у этой сети Wi-Fi есть страница входа, сначала войдите. Иначе проверьте адрес сервера.',
+  'measuring.fault.offline': 'Телефон не в сети. Подключитесь и повторите.',
+  'measuring.fault.refused':
+    'Сервер отклонил запрос. Проверьте его адрес или повторите позже.',
+  'measuring.fault.routerSilent':
+    'Роутер не сообщил свой WAN IP. Повторите или введите адрес с его страницы состояния.',
+  'measuring.fault.serverOnSite':
+    'Сервер находится в этой же сети и не может измерить интернет-канал. Укажите сервер за пределами объекта.',
+  'measuring.fault.timeout':
+    'Сервер не ответил вовремя. Проверьте подключение к интернету и повторите.',
+  'measuring.fault.unknownHost':
+    'Имя хоста не найдено. Проверьте написание и подключение к интернету.',
+  'measuring.fault.unreachable':
+    'Из этой сети хост недоступен. Проверьте адрес и повторите.',
+  'measuring.fault.uploadRefused':
+    'Сервер отклонил отправку как слишком большую. Его владелец должен разрешить запросы по 8 МБ.',
+  'measuring.jitter': 'Джиттер',
+  'measuring.latency': 'Задержка',
+  'measuring.loss': 'Потери пакетов',
+  'measuring.notMeasured': 'Не измерено',
+  'measuring.notSaved': 'Этот замер ещё не сохранён.',
+  'measuring.nothingSaved': 'Ничего не сохранено',
+  'measuring.saved': 'Сохранено в объекте.',
   'overview.addPoint': 'Добавить точку',
   'overview.delete.defects': 'Её замечания останутся в объекте, без точки.',
   'overview.delete.device': 'Привязка установленного устройства {device}',
@@ -507,6 +606,46 @@ export const ru: Catalogue = {
   'point.saved': 'Сохранено: «{name}».',
   'point.title.edit': 'Точка',
   'point.title.new': 'Новая точка',
+  'ports.allBlocked':
+    'Ни один порт не ответил. Возможно, хост выключен, закрыт брандмауэром или недоступен из этой сети.',
+  'ports.common': 'Частые',
+  'ports.failed': 'Порты не проверены',
+  'ports.host': 'Хост',
+  'ports.host.hint': 'Имя хоста, IP-адрес или вставленная ссылка.',
+  'ports.host.wrong':
+    'Введите имя хоста латиницей или адрес IPv4, например {example}.',
+  'ports.legend':
+    'Закрыт: хост отклонил соединение. Блокирован: нет ответа за 3 секунды.',
+  'ports.maybeOwnAddress':
+    'Если это адрес самого объекта, проверка изнутри ничего не доказывает. Выключите Wi-Fi и проверьте снова.',
+  'ports.over.cellular': 'Проверено с этого телефона по мобильной сети.',
+  'ports.over.other': 'Проверено с этого телефона по кабелю или через VPN.',
+  'ports.over.wifi': 'Проверено с этого телефона по Wi-Fi.',
+  'ports.ownAddress':
+    'Это WAN IP самого объекта. Проверка изнутри ничего не говорит о доступе из интернета. Выключите Wi-Fi и проверьте снова.',
+  'ports.port': 'Порт',
+  'ports.ports': 'Порты',
+  'ports.ports.backwards':
+    'Диапазон «{part}» задан наоборот. Сначала укажите меньший порт.',
+  'ports.ports.empty': 'Введите порт или выберите набор.',
+  'ports.ports.hint': 'Например, {example}. Не более {max} портов TCP.',
+  'ports.ports.notPort': '«{part}» — не порт и не диапазон от 1 до 65535.',
+  'ports.ports.tooMany': 'За один раз можно проверить не более {max} портов.',
+  'ports.presets': 'Наборы',
+  'ports.progress': 'Проверено {done} из {total}',
+  'ports.run': 'Проверить',
+  'ports.state': 'Состояние',
+  'ports.state.blocked': 'Блокирован',
+  'ports.state.closed': 'Закрыт',
+  'ports.state.open': 'Открыт',
+  'ports.time': 'Время',
+  'ports.title': 'Проверка портов',
+  'ports.useWanIp': 'Подставить мой WAN IP',
+  'ports.wanIp.carrierGrade':
+    'WAN-адрес роутера, {address}, находится за CGNAT: провайдер делит один публичный адрес между клиентами. Проброс портов не заработает, пока объекту не выдадут свой адрес.',
+  'ports.wanIp.failed': 'WAN IP не определён',
+  'ports.wanIp.private':
+    'WAN-адрес роутера, {address}, частный: перед ним стоит другой роутер. Пробросьте порты и на нём или переведите его в режим моста.',
   'positionHandover.checks': 'Проверки',
   'positionHandover.device': 'Установленное устройство',
   'positionHandover.leaveOut': 'Исключить',

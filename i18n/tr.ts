@@ -374,6 +374,61 @@ export const tr: Catalogue = {
   'labels.title': 'Etiketi tara',
   'labels.torch': 'Fener',
   'labels.typeInstead': 'Seri numarasını yaz',
+  'line.byHand': 'Elle girildi',
+  'line.changeServer': 'Sunucuyu değiştir',
+  'line.download': 'İndirme',
+  'line.form.downMbps': 'İndirme (Mbps)',
+  'line.form.intro': 'Raporlarda bu değerlerin elle girildiği belirtilir.',
+  'line.form.jitterMs': 'Jitter (ms)',
+  'line.form.latencyMs': 'Gecikme (ms)',
+  'line.form.lossPct': 'Paket kaybı (%)',
+  'line.form.title': 'Hat değerleri',
+  'line.form.upMbps': 'Yükleme (Mbps)',
+  'line.intro':
+    'Sahanın Wi-Fi ağında, yönlendiricinin yakınında durun. Test, hattı yaklaşık 25 saniye meşgul eder.',
+  'line.isp': 'Sağlayıcı',
+  'line.last': 'Son ölçüm',
+  'line.noServer':
+    'Bir LibreSpeed sunucusunun adresini girin ya da başka bir hız testi yapıp değerlerini yazın.',
+  'line.onMobile.text':
+    'Şimdi yapılan test sahanın hattını değil mobil ağı ölçer ve birkaç yüz megabayt harcayabilir.',
+  'line.onMobile.title': 'Telefon mobil veride',
+  'line.overMobile': 'Mobil veriyle ölçüldü',
+  'line.setServer': 'Sunucu ayarla',
+  'line.stage.download': 'İndirme ölçülüyor…',
+  'line.stage.latency': 'Gecikme ölçülüyor…',
+  'line.stage.upload': 'Yükleme ölçülüyor…',
+  'line.start': 'Testi başlat',
+  'line.title': 'Saha ölçümü',
+  'line.type': 'Değerleri yaz',
+  'line.upload': 'Yükleme',
+  'link.answered': 'Yanıtlanan',
+  'link.channel': 'Kanal',
+  'link.finding': 'Yönlendirici aranıyor…',
+  'link.hold': 'Telefonu kameranın takılacağı yerde sabit tutun.',
+  'link.iosNotice':
+    'iPhone ve iPad, uygulamalara Wi-Fi sinyalini, kanalı, bağlantı hızını ve yakındaki ağları göstermez. Puan gecikme, jitter ve kayba dayanır; bu yüzden bir aralıktır. Tam puanlama için Android gerekir.',
+  'link.item.channel': 'kanal',
+  'link.item.linkRate': 'bağlantı hızı',
+  'link.item.signal': 'sinyal',
+  'link.linkRate': 'Bağlantı hızı',
+  'link.missing': 'Ölçülmedi: {items}',
+  'link.noAnswer':
+    'Puan yok. Ya burada bağlantı yok ya da yönlendirici denemeleri yanıtlamıyor. Hangisi olduğunu anlamak için yönlendiricinin yanında ölçün.',
+  'link.outOf': '100 üzerinden {score}',
+  'link.probing': 'Deneme {done} / {total}',
+  'link.score': 'Puan',
+  'link.sent': 'Gönderilen',
+  'link.separator': '{first}, {second}',
+  'link.signal': 'Sinyal',
+  'link.stopped': 'Durduruldu. Hiçbir şey kaydedilmedi.',
+  'link.title': 'Bağlantı ölçümü',
+  'link.verdict.cabled': 'Kablolu',
+  'link.verdict.fair': 'Orta',
+  'link.verdict.good': 'İyi',
+  'link.verdict.noAnswer': 'Yönlendirici yanıt vermedi',
+  'link.verdict.notMeasured': 'Ölçülmedi',
+  'link.verdict.poor': 'Zayıf',
   'linking.done': 'Bitti',
   'linking.finished': 'Açık nokta kalmadı',
   'linking.link': 'Eşle',
@@ -389,6 +444,49 @@ export const tr: Catalogue = {
   'linking.skip': 'Atla',
   'linking.title': 'Cihazları eşle',
   'linking.undo': 'Geri al',
+  'measuring.again': 'Yeniden ölç',
+  'measuring.at': 'Zaman',
+  'measuring.done': 'Bitti',
+  'measuring.fault.backgrounded':
+    'Uygulama ekrandan ayrıldı; bu, süre ölçümünü bozar. Açık tutup yeniden deneyin.',
+  'measuring.fault.denied':
+    'Telefon, uygulamanın bu ağa erişmesine izin vermiyor. Ayarlardan yerel ağ erişimine izin verin ve varsa VPN’i kapatın.',
+  'measuring.fault.failed':
+    'Bağlantı kurulamadı. Adresi ve bu Wi-Fi’nin giriş sayfası olup olmadığını kontrol edip yeniden deneyin.',
+  'measuring.fault.needsHttps':
+    'Bu telefon o sunucuya şifresiz HTTP ile bağlanmaya izin vermiyor. Sunucunun https adresini kullanın.',
+  'measuring.fault.networkChanged':
+    'Telefonun ağı işlem sırasında koptu veya değişti. Yeniden deneyin.',
+  'measuring.fault.noGateway':
+    'Bu Wi-Fi telefona yönlendirici adresi vermedi. Ağın DHCP ayarını veya telefonun IP ayarlarını kontrol edin.',
+  'measuring.fault.noPublicAddress':
+    'Yönlendirici genel bir adresi olmadığını bildiriyor. Ya çevrimdışı ya da başka bir yönlendiricinin veya sağlayıcının ortak adresinin arkasında; bu durumda yalnızca onda port yönlendirmek işe yaramaz.',
+  'measuring.fault.noServer': 'Hız testi sunucusu ayarlanmamış',
+  'measuring.fault.notOnWifi': 'Sahanın Wi-Fi ağına bağlanıp yeniden deneyin.',
+  'measuring.fault.notSpeedTest':
+    'Yanıt veren bir hız testi sunucusu değil. Bu Wi-Fi’nin giriş sayfası varsa önce giriş yapın. Yoksa sunucu adresini kontrol edin.',
+  'measuring.fault.offline': 'Telefon çevrimdışı. Bağlanıp yeniden deneyin.',
+  'measuring.fault.refused':
+    'Sunucu testi reddetti. Adresini kontrol edin veya daha sonra deneyin.',
+  'measuring.fault.routerSilent':
+    'Yönlendirici WAN IP adresini vermedi. Yeniden deneyin veya adresi durum sayfasından bakıp yazın.',
+  'measuring.fault.serverOnSite':
+    'Sunucu aynı ağda olduğu için internet hattını ölçemez. Saha dışındaki bir sunucuyu kullanın.',
+  'measuring.fault.timeout':
+    'Sunucu zamanında yanıt vermedi. İnternet bağlantısını kontrol edip yeniden deneyin.',
+  'measuring.fault.unknownHost':
+    'Bu sunucu adı bulunamadı. Yazımını ve internet bağlantısını kontrol edin.',
+  'measuring.fault.unreachable':
+    'Bu ağdan o adrese ulaşılamıyor. Adresi kontrol edip yeniden deneyin.',
+  'measuring.fault.uploadRefused':
+    'Sunucu, yüklemeyi çok büyük bularak reddetti. Sahibi 8 MB’lık isteklere izin vermelidir.',
+  'measuring.jitter': 'Jitter',
+  'measuring.latency': 'Gecikme',
+  'measuring.loss': 'Paket kaybı',
+  'measuring.notMeasured': 'Ölçülmedi',
+  'measuring.notSaved': 'Bu ölçüm henüz kaydedilmedi.',
+  'measuring.nothingSaved': 'Hiçbir şey kaydedilmedi',
+  'measuring.saved': 'İşe kaydedildi.',
   'overview.addPoint': 'Nokta ekle',
   'overview.delete.defects': 'Eksikleri, noktası olmadan işte kalır.',
   'overview.delete.device': 'Kurulu {device} cihazıyla eşleştirme',
@@ -506,6 +604,46 @@ export const tr: Catalogue = {
   'point.saved': '“{name}” kaydedildi.',
   'point.title.edit': 'Nokta',
   'point.title.new': 'Yeni nokta',
+  'ports.allBlocked':
+    'Hiçbir port yanıt vermedi. Cihaz kapalı veya güvenlik duvarı arkasında olabilir ya da bu ağ ona ulaşamıyor olabilir.',
+  'ports.common': 'Yaygın',
+  'ports.failed': 'Portlar denetlenemedi',
+  'ports.host': 'Adres',
+  'ports.host.hint': 'Sunucu adı, IP adresi veya yapıştırılmış bir bağlantı.',
+  'ports.host.wrong':
+    'Latin harfleriyle bir sunucu adı veya {example} gibi bir IPv4 adresi girin.',
+  'ports.legend':
+    'Kapalı: karşı taraf bağlantıyı reddetti. Engelli: 3 saniye içinde yanıt gelmedi.',
+  'ports.maybeOwnAddress':
+    'Bu sahanın kendi adresiyse içeriden denetim hiçbir şey kanıtlamaz. Wi-Fi’yi kapatıp yeniden çalıştırın.',
+  'ports.over.cellular': 'Bu telefondan mobil veri üzerinden denetlendi.',
+  'ports.over.other': 'Bu telefondan kablo veya VPN üzerinden denetlendi.',
+  'ports.over.wifi': 'Bu telefondan Wi-Fi üzerinden denetlendi.',
+  'ports.ownAddress':
+    'Bu, sahanın kendi WAN IP adresi. İçeriden alınan sonuç internetten erişim hakkında hiçbir şey kanıtlamaz. Wi-Fi’yi kapatıp yeniden çalıştırın.',
+  'ports.port': 'Port',
+  'ports.ports': 'Portlar',
+  'ports.ports.backwards': '“{part}” ters yazılmış. Küçük portu başa yazın.',
+  'ports.ports.empty': 'Bir port girin veya hazır liste seçin.',
+  'ports.ports.hint': 'Örneğin {example}. En çok {max} TCP portu.',
+  'ports.ports.notPort':
+    '“{part}”, 1 ile 65535 arasında bir port veya aralık değil.',
+  'ports.ports.tooMany': 'Bir seferde en çok {max} port denetleyin.',
+  'ports.presets': 'Hazır listeler',
+  'ports.progress': 'Denetlenen: {done} / {total}',
+  'ports.run': 'Çalıştır',
+  'ports.state': 'Durum',
+  'ports.state.blocked': 'Engelli',
+  'ports.state.closed': 'Kapalı',
+  'ports.state.open': 'Açık',
+  'ports.time': 'Süre',
+  'ports.title': 'Port denetimi',
+  'ports.useWanIp': 'WAN IP adresimi kullan',
+  'ports.wanIp.carrierGrade':
+    'Yönlendiricinin WAN adresi ({address}) bir CGNAT adresi: sağlayıcı tek bir genel adresi müşterileri arasında paylaştırıyor. Sahaya kendi adresi verilmeden port yönlendirme çalışmaz.',
+  'ports.wanIp.failed': 'WAN IP bulunamadı',
+  'ports.wanIp.private':
+    'Yönlendiricinin WAN adresi ({address}) özel bir adres: önünde başka bir yönlendirici var. Portları onda da yönlendirin veya onu köprü moduna alın.',
   'positionHandover.checks': 'Kontroller',
   'positionHandover.device': 'Kurulan cihaz',
   'positionHandover.leaveOut': 'Kapsam dışı bırak',
