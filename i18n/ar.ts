@@ -289,20 +289,20 @@ export const ar: Catalogue = {
   'jobEditor.cameraModel': 'طراز الكاميرا',
   'jobEditor.cameraModel.hint': 'يمكن تحديد طراز مختلف لأي موضع.',
   'jobEditor.customer': 'العميل',
-  'jobEditor.headroomPct': 'هامش المشهد (%)',
   'jobEditor.headroomPct.hint': 'زيادة للمشاهد المزدحمة والمطر وتشويش الليل.',
-  'jobEditor.mainKbps': 'البث الرئيسي (kbps)',
   'jobEditor.method.cloud': 'السحابة',
   'jobEditor.method.dvr': 'DVR',
   'jobEditor.method.nvr': 'NVR',
   'jobEditor.method.sdCard': 'بطاقة SD',
   'jobEditor.phone': 'الهاتف',
   'jobEditor.profile': 'إعدادات معدل البت',
+  'jobEditor.profile.headroomPct': 'هامش المشهد (%)',
+  'jobEditor.profile.mainKbps': 'البث الرئيسي (kbps)',
+  'jobEditor.profile.remoteViewers': 'المشاهدون عن بُعد',
+  'jobEditor.profile.subKbps': 'البث الفرعي (kbps)',
   'jobEditor.recordingMethod': 'طريقة التسجيل',
-  'jobEditor.remoteViewers': 'المشاهدون عن بُعد',
   'jobEditor.remoteViewers.hint':
     'عدد من يشاهدون من خارج الموقع في الوقت نفسه.',
-  'jobEditor.subKbps': 'البث الفرعي (kbps)',
   'jobEditor.system': 'النظام المخطط',
   'jobEditor.technician': 'الفني',
   'jobEditor.title.edit': 'تعديل المشروع',
@@ -971,15 +971,15 @@ export const ar: Catalogue = {
   'storageNotice.afresh': 'البدء بإعدادات جديدة',
   'storageNotice.afresh.text':
     'ستحتاج إلى إدخال بيانات الشركة وعناوين الخدمات ومجموعات الكاميرات من جديد. لن تتأثر المشاريع.',
-  'storageNotice.damaged':
+  'storageNotice.problem.damaged':
     'إعداداتك تالفة. تُركت كما هي، ولا تُحفظ التغييرات عليها.',
-  'storageNotice.newer':
+  'storageNotice.problem.newer':
     'حُفظت إعداداتك بإصدار أحدث من التطبيق. حدّث التطبيق؛ وحتى ذلك الحين لا تُحفظ التغييرات عليها.',
-  'storageNotice.notSaved':
+  'storageNotice.problem.notSaved':
     'لم يُحفظ آخر تغيير في الإعدادات. أفرغ بعض المساحة وحاول مجددًا.',
-  'storageNotice.slow':
+  'storageNotice.problem.slow':
     'ما زالت إعداداتك قيد القراءة، وستحل محل ما تغيّره الآن.',
-  'storageNotice.unreadable':
+  'storageNotice.problem.unreadable':
     'تعذّر على الهاتف قراءة إعداداتك. تُركت كما هي، ولا تُحفظ التغييرات عليها.',
   'tools.detail.PortChecker': 'اعرف المنافذ المفتوحة في موقع أو جهاز',
   'tools.detail.StorageCalculator':

@@ -60,6 +60,8 @@ export const en = {
   'changeNetwork.confirm': 'Confirm',
   'changeNetwork.dhcpGoesOff':
     'DHCP will be off, so the device keeps this address until someone changes it.',
+  'changeNetwork.dhcpUnknown':
+    'The device did not say whether DHCP is on. Check in its web interface that it is off.',
   'changeNetwork.done': 'Done',
   'changeNetwork.hiddenPort':
     'A scan does not show this device’s TCP port. After the next scan, only its web interface can change it again.',
@@ -290,20 +292,20 @@ export const en = {
   'jobEditor.cameraModel': 'Camera model',
   'jobEditor.cameraModel.hint': 'Any position can have a different one.',
   'jobEditor.customer': 'Customer',
-  'jobEditor.headroomPct': 'Scene headroom (%)',
   'jobEditor.headroomPct.hint': 'Extra for busy scenes, rain and night noise.',
-  'jobEditor.mainKbps': 'Main stream (kbps)',
   'jobEditor.method.cloud': 'Cloud',
   'jobEditor.method.dvr': 'DVR',
   'jobEditor.method.nvr': 'NVR',
   'jobEditor.method.sdCard': 'SD card',
   'jobEditor.phone': 'Phone',
   'jobEditor.profile': 'Bitrate profile',
+  'jobEditor.profile.headroomPct': 'Scene headroom (%)',
+  'jobEditor.profile.mainKbps': 'Main stream (kbps)',
+  'jobEditor.profile.remoteViewers': 'Remote viewers',
+  'jobEditor.profile.subKbps': 'Sub stream (kbps)',
   'jobEditor.recordingMethod': 'Recording method',
-  'jobEditor.remoteViewers': 'Remote viewers',
   'jobEditor.remoteViewers.hint':
     'People watching from outside the site at the same time.',
-  'jobEditor.subKbps': 'Sub stream (kbps)',
   'jobEditor.system': 'Planned system',
   'jobEditor.technician': 'Technician',
   'jobEditor.title.edit': 'Edit job',
@@ -984,15 +986,15 @@ export const en = {
   'storageNotice.afresh': 'Start with new settings',
   'storageNotice.afresh.text':
     'You will need to enter your company details, service addresses and camera groups again. Jobs are not affected.',
-  'storageNotice.damaged':
+  'storageNotice.problem.damaged':
     'Your settings are damaged. They are left as they are, and changes to them are not saved.',
-  'storageNotice.newer':
+  'storageNotice.problem.newer':
     'A newer version of the app saved your settings. Update the app; until then, changes to them are not saved.',
-  'storageNotice.notSaved':
+  'storageNotice.problem.notSaved':
     'Your last change to the settings is not saved. Free some space and try again.',
-  'storageNotice.slow':
+  'storageNotice.problem.slow':
     'Your settings are still being read. They will replace any that you change now.',
-  'storageNotice.unreadable':
+  'storageNotice.problem.unreadable':
     'The phone could not read your settings. They are left as they are, and changes to them are not saved.',
   'tools.detail.PortChecker': 'See which ports of a site or device are open',
   'tools.detail.StorageCalculator':

@@ -301,21 +301,21 @@ export const es: Catalogue = {
   'jobEditor.cameraModel': 'Modelo de cámara',
   'jobEditor.cameraModel.hint': 'Cada punto puede llevar otro distinto.',
   'jobEditor.customer': 'Cliente',
-  'jobEditor.headroomPct': 'Margen de escena (%)',
   'jobEditor.headroomPct.hint':
     'Extra para escenas con movimiento, lluvia y ruido nocturno.',
-  'jobEditor.mainKbps': 'Flujo principal (kbps)',
   'jobEditor.method.cloud': 'Nube',
   'jobEditor.method.dvr': 'DVR',
   'jobEditor.method.nvr': 'NVR',
   'jobEditor.method.sdCard': 'Tarjeta SD',
   'jobEditor.phone': 'Teléfono',
   'jobEditor.profile': 'Perfil de tasa de bits',
+  'jobEditor.profile.headroomPct': 'Margen de escena (%)',
+  'jobEditor.profile.mainKbps': 'Flujo principal (kbps)',
+  'jobEditor.profile.remoteViewers': 'Espectadores remotos',
+  'jobEditor.profile.subKbps': 'Flujo secundario (kbps)',
   'jobEditor.recordingMethod': 'Método de grabación',
-  'jobEditor.remoteViewers': 'Espectadores remotos',
   'jobEditor.remoteViewers.hint':
     'Personas que miran a la vez desde fuera del sitio.',
-  'jobEditor.subKbps': 'Flujo secundario (kbps)',
   'jobEditor.system': 'Sistema previsto',
   'jobEditor.technician': 'Técnico',
   'jobEditor.title.edit': 'Editar trabajo',
@@ -1005,15 +1005,15 @@ export const es: Catalogue = {
   'storageNotice.afresh': 'Empezar con ajustes nuevos',
   'storageNotice.afresh.text':
     'Tendrá que volver a introducir los datos de la empresa, las direcciones de servicios y los grupos de cámaras. Los trabajos no se ven afectados.',
-  'storageNotice.damaged':
+  'storageNotice.problem.damaged':
     'Sus ajustes están dañados. Se dejan como están y los cambios en ellos no se guardan.',
-  'storageNotice.newer':
+  'storageNotice.problem.newer':
     'Una versión más reciente de la aplicación guardó sus ajustes. Actualícela; hasta entonces, los cambios en ellos no se guardan.',
-  'storageNotice.notSaved':
+  'storageNotice.problem.notSaved':
     'Su último cambio en los ajustes no se guardó. Libere espacio y vuelva a intentarlo.',
-  'storageNotice.slow':
+  'storageNotice.problem.slow':
     'Sus ajustes aún se están leyendo. Sustituirán a los que cambie ahora.',
-  'storageNotice.unreadable':
+  'storageNotice.problem.unreadable':
     'El teléfono no pudo leer sus ajustes. Se dejan como están y los cambios en ellos no se guardan.',
   'tools.detail.PortChecker':
     'Vea qué puertos de un sitio o dispositivo están abiertos',

@@ -208,7 +208,7 @@ export const ru: Catalogue = {
   'company.logo.remove': 'Убрать логотип',
   'company.name': 'Название организации',
   'company.phone': 'Телефон',
-  'company.title': 'Данные организации',
+  'company.title': 'Реквизиты организации',
   'date.choose': 'Выбрать дату',
   'date.clear': 'Очистить',
   'device.advertisedHost': 'Заявленный адрес',
@@ -297,19 +297,19 @@ export const ru: Catalogue = {
   'jobEditor.cameraModel': 'Модель камеры',
   'jobEditor.cameraModel.hint': 'Для любой точки можно указать другую.',
   'jobEditor.customer': 'Заказчик',
-  'jobEditor.headroomPct': 'Запас на сцену (%)',
   'jobEditor.headroomPct.hint': 'На оживлённые сцены, дождь и ночной шум.',
-  'jobEditor.mainKbps': 'Основной поток (кбит/с)',
   'jobEditor.method.cloud': 'Облако',
   'jobEditor.method.dvr': 'DVR',
   'jobEditor.method.nvr': 'NVR',
   'jobEditor.method.sdCard': 'SD-карта',
   'jobEditor.phone': 'Телефон',
   'jobEditor.profile': 'Профиль битрейта',
+  'jobEditor.profile.headroomPct': 'Запас на сцену (%)',
+  'jobEditor.profile.mainKbps': 'Основной поток (кбит/с)',
+  'jobEditor.profile.remoteViewers': 'Удалённые зрители',
+  'jobEditor.profile.subKbps': 'Дополнительный поток (кбит/с)',
   'jobEditor.recordingMethod': 'Способ записи',
-  'jobEditor.remoteViewers': 'Удалённые зрители',
   'jobEditor.remoteViewers.hint': 'Сколько человек одновременно смотрят извне.',
-  'jobEditor.subKbps': 'Дополнительный поток (кбит/с)',
   'jobEditor.system': 'Планируемая система',
   'jobEditor.technician': 'Техник',
   'jobEditor.title.edit': 'Объект',
@@ -997,16 +997,16 @@ export const ru: Catalogue = {
   'storage.worst': 'Движение всё время',
   'storageNotice.afresh': 'Начать с новыми настройками',
   'storageNotice.afresh.text':
-    'Данные организации, адреса сервисов и группы камер придётся ввести заново. Объекты не пострадают.',
-  'storageNotice.damaged':
+    'Реквизиты организации, адреса сервисов и группы камер придётся ввести заново. Объекты не пострадают.',
+  'storageNotice.problem.damaged':
     'Настройки повреждены. Они оставлены как есть, а изменения в них не сохраняются.',
-  'storageNotice.newer':
+  'storageNotice.problem.newer':
     'Настройки сохранены более новой версией приложения. Обновите его; до тех пор изменения в них не сохраняются.',
-  'storageNotice.notSaved':
+  'storageNotice.problem.notSaved':
     'Последнее изменение настроек не сохранено. Освободите место и повторите.',
-  'storageNotice.slow':
+  'storageNotice.problem.slow':
     'Настройки ещё читаются. Они заменят всё, что вы измените сейчас.',
-  'storageNotice.unreadable':
+  'storageNotice.problem.unreadable':
     'Телефон не смог прочитать настройки. Они оставлены как есть, а изменения в них не сохраняются.',
   'tools.detail.PortChecker': 'Какие порты объекта или устройства открыты',
   'tools.detail.StorageCalculator': 'Диск для нужного срока или срок для диска',

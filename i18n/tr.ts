@@ -296,21 +296,21 @@ export const tr: Catalogue = {
   'jobEditor.cameraModel': 'Kamera modeli',
   'jobEditor.cameraModel.hint': 'Her noktada farklı bir model seçilebilir.',
   'jobEditor.customer': 'Müşteri',
-  'jobEditor.headroomPct': 'Sahne payı (%)',
   'jobEditor.headroomPct.hint':
     'Hareketli sahneler, yağmur ve gece gürültüsü için ek pay.',
-  'jobEditor.mainKbps': 'Ana akış (kbps)',
   'jobEditor.method.cloud': 'Bulut',
   'jobEditor.method.dvr': 'DVR',
   'jobEditor.method.nvr': 'NVR',
   'jobEditor.method.sdCard': 'SD kart',
   'jobEditor.phone': 'Telefon',
   'jobEditor.profile': 'Bit hızı profili',
+  'jobEditor.profile.headroomPct': 'Sahne payı (%)',
+  'jobEditor.profile.mainKbps': 'Ana akış (kbps)',
+  'jobEditor.profile.remoteViewers': 'Uzaktan izleyenler',
+  'jobEditor.profile.subKbps': 'Alt akış (kbps)',
   'jobEditor.recordingMethod': 'Kayıt yöntemi',
-  'jobEditor.remoteViewers': 'Uzaktan izleyenler',
   'jobEditor.remoteViewers.hint':
     'Saha dışından aynı anda izleyen kişi sayısı.',
-  'jobEditor.subKbps': 'Alt akış (kbps)',
   'jobEditor.system': 'Planlanan sistem',
   'jobEditor.technician': 'Teknisyen',
   'jobEditor.title.edit': 'İşi düzenle',
@@ -990,15 +990,15 @@ export const tr: Catalogue = {
   'storageNotice.afresh': 'Yeni ayarlarla başla',
   'storageNotice.afresh.text':
     'Firma bilgilerinizi, servis adreslerini ve kamera gruplarını yeniden girmeniz gerekecek. İşler etkilenmez.',
-  'storageNotice.damaged':
+  'storageNotice.problem.damaged':
     'Ayarlarınız bozuk. Oldukları gibi bırakıldılar; değişiklikler kaydedilmiyor.',
-  'storageNotice.newer':
+  'storageNotice.problem.newer':
     'Ayarlarınızı uygulamanın daha yeni bir sürümü kaydetmiş. Uygulamayı güncelleyin; o zamana kadar ayar değişiklikleri kaydedilmez.',
-  'storageNotice.notSaved':
+  'storageNotice.problem.notSaved':
     'Ayarlardaki son değişikliğiniz kaydedilmedi. Yer açıp tekrar deneyin.',
-  'storageNotice.slow':
+  'storageNotice.problem.slow':
     'Ayarlarınız hâlâ okunuyor. Okunduğunda şimdi değiştirdiklerinizin yerini alacak.',
-  'storageNotice.unreadable':
+  'storageNotice.problem.unreadable':
     'Telefon ayarlarınızı okuyamadı. Oldukları gibi bırakıldılar; değişiklikler kaydedilmiyor.',
   'tools.detail.PortChecker': 'Bir sahanın veya cihazın açık portlarını görün',
   'tools.detail.StorageCalculator':
