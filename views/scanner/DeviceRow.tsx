@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import type {PropsWithChildren} from 'react';
+import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
 import {Inline} from '../../components/layout';
 import {ListRow} from '../../components/ListRow';
@@ -33,6 +34,12 @@ export const DeviceRow = memo<PropsWithChildren<DeviceRowProps>>(
         detail={model ? leftToRight(model) : t(messages.unknownModel)}
         alarming={device.duplicateIp !== undefined}
         onPress={onPress && (() => onPress(device))}>
+        {device.duplicateIp && device.mac && (
+          // Two units of one model would look alike without it.
+          <AppText kind="small" colour="muted">
+            {leftToRight(device.mac)}
+          </AppText>
+        )}
         <Inline>
           {device.protocols.map(protocol => (
             <Badge key={protocol} label={protocolName(protocol)} />

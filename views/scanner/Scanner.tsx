@@ -2,8 +2,10 @@ import {useRef, useState} from 'react';
 import type {FC} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import type {FlatList} from 'react-native';
+import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {Block} from '../../components/layout';
 import {Screen} from '../../components/Screen';
 import type {Device} from '../../domain/device';
 import {useTranslate} from '../../helpers/locale';
@@ -87,11 +89,11 @@ export const Scanner: FC = () => {
       footer={footer}>
       <DeviceList ref={list} onRefresh={scan}>
         {status.phase === 'idle' && (
-          <EmptyState
-            icon="video-camera"
-            title={t(messages['ready.title'])}
-            text={t(messages['ready.text'])}
-          />
+          <View style={styles.part}>
+            <Block header={t(messages['ready.title'])}>
+              <AppText colour="muted">{t(messages['ready.text'])}</AppText>
+            </Block>
+          </View>
         )}
         {scanning && !hasRows && (
           <EmptyState icon="wifi" title={t(messages.listening)} />
@@ -102,7 +104,7 @@ export const Scanner: FC = () => {
           !hasRows &&
           options !== 'wrong' && <EmptyTips />}
         {!scanning && (!hasRows || options !== 'away') && (
-          <View style={styles.options}>
+          <View style={styles.part}>
             <OptionsPanel insist={options === 'wrong'} />
           </View>
         )}
@@ -114,5 +116,5 @@ export const Scanner: FC = () => {
 const styles = StyleSheet.create({
   footer: {flexDirection: 'row', alignItems: 'center', gap: space.m},
   wide: {flex: 1},
-  options: {paddingVertical: space.s},
+  part: {paddingVertical: space.s},
 });

@@ -98,7 +98,10 @@ export const WebInterface: FC<{device: Device}> = ({device}) => {
     const obstacle = obstacleOf(device, {network, extraRange});
     return obstacle && !insisted ? (
       <Padded>
-        <Notice tone="warning" text={t(messages[obstacle], {ip: device.ip})} />
+        <Notice
+          tone="warning"
+          text={t(messages[`obstacle.${obstacle}`], {ip: device.ip})}
+        />
         {obstacle !== 'noAddress' && (
           <Button
             label={t(messages.openAnyway)}
