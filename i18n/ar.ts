@@ -62,6 +62,8 @@ export const ar: Catalogue = {
   'changeNetwork.confirm': 'تأكيد',
   'changeNetwork.dhcpGoesOff':
     'سيتوقف DHCP، فيحتفظ الجهاز بهذا العنوان حتى يغيّره أحد.',
+  'changeNetwork.dhcpUnknown':
+    'لم يذكر الجهاز إن كان DHCP مفعّلًا. تحقق من واجهة الويب أنه متوقف.',
   'changeNetwork.done': 'تم',
   'changeNetwork.hiddenPort':
     'لا يُظهر الفحص منفذ TCP لهذا الجهاز. بعد الفحص التالي لن يمكن تغييره إلا من واجهة الويب.',

@@ -746,6 +746,7 @@ export const en = {
   'scanner.duplicates.certain': 'Devices share an IP address: {addresses}',
   'scanner.duplicates.probable':
     'Devices probably share an IP address: {addresses}',
+  'scanner.empty.hindered': 'What else to check',
   'scanner.empty.title': 'No devices answered',
   'scanner.end.backgrounded':
     'The scan ended when the app left the screen, so devices may be missing.',

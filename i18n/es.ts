@@ -64,6 +64,8 @@ export const es: Catalogue = {
   'changeNetwork.confirm': 'Confirmar',
   'changeNetwork.dhcpGoesOff':
     'DHCP quedará desactivado, así que el dispositivo conservará esta dirección hasta que alguien la cambie.',
+  'changeNetwork.dhcpUnknown':
+    'El dispositivo no indicó si DHCP está activado. Compruebe en su interfaz web que está desactivado.',
   'changeNetwork.done': 'Listo',
   'changeNetwork.hiddenPort':
     'El escaneo no muestra el puerto TCP de este dispositivo. Tras el próximo escaneo, solo podrá cambiarse desde su interfaz web.',

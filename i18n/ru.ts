@@ -63,6 +63,8 @@ export const ru: Catalogue = {
   'changeNetwork.confirm': 'Подтвердить',
   'changeNetwork.dhcpGoesOff':
     'DHCP будет выключен: устройство сохранит этот адрес, пока его не изменят.',
+  'changeNetwork.dhcpUnknown':
+    'Устройство не сообщило, включён ли DHCP. Проверьте в веб-интерфейсе, что он выключен.',
   'changeNetwork.done': 'Готово',
   'changeNetwork.hiddenPort':
     'Поиск не показывает порт TCP этого устройства. После следующего поиска изменить его можно будет только в веб-интерфейсе.',

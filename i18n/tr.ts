@@ -63,6 +63,8 @@ export const tr: Catalogue = {
   'changeNetwork.confirm': 'Onayla',
   'changeNetwork.dhcpGoesOff':
     'DHCP kapalı olacak; cihaz, biri değiştirene kadar bu adresi korur.',
+  'changeNetwork.dhcpUnknown':
+    'Cihaz DHCP’nin açık olup olmadığını bildirmedi. Kapalı olduğunu web arayüzünden kontrol edin.',
   'changeNetwork.done': 'Bitti',
   'changeNetwork.hiddenPort':
     'Tarama bu cihazın TCP portunu göstermez. Sonraki taramadan itibaren cihaz yalnızca web arayüzünden değiştirilebilir.',
