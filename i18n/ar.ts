@@ -738,6 +738,7 @@ export const ar: Catalogue = {
   'scanner.csv.share': 'مشاركة CSV',
   'scanner.duplicates.certain': 'أجهزة تتشارك عنوان IP: {addresses}',
   'scanner.duplicates.probable': 'يُرجَّح أن أجهزة تتشارك عنوان IP: {addresses}',
+  'scanner.empty.hindered': 'أمور أخرى للتحقق منها',
   'scanner.empty.title': 'لم يستجب أي جهاز',
   'scanner.end.backgrounded':
     'انتهى الفحص عند مغادرة التطبيق للشاشة، فقد تنقص بعض الأجهزة.',

@@ -768,6 +768,7 @@ export const es: Catalogue = {
   'scanner.duplicates.certain': 'Hay dispositivos con la misma IP: {addresses}',
   'scanner.duplicates.probable':
     'Probablemente hay dispositivos con la misma IP: {addresses}',
+  'scanner.empty.hindered': 'Qué más comprobar',
   'scanner.empty.title': 'Ningún dispositivo respondió',
   'scanner.end.backgrounded':
     'El escaneo terminó al salir de la app; pueden faltar dispositivos.',

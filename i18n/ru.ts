@@ -759,6 +759,7 @@ export const ru: Catalogue = {
   'scanner.duplicates.certain': 'У устройств один IP-адрес: {addresses}',
   'scanner.duplicates.probable':
     'Вероятно, у устройств один IP-адрес: {addresses}',
+  'scanner.empty.hindered': 'Что ещё проверить',
   'scanner.empty.title': 'Ни одно устройство не ответило',
   'scanner.end.backgrounded':
     'Поиск прервался, когда приложение свернули; список может быть неполным.',

@@ -754,6 +754,7 @@ export const tr: Catalogue = {
     'Cihazlar aynı IP adresini kullanıyor: {addresses}',
   'scanner.duplicates.probable':
     'Cihazlar muhtemelen aynı IP adresini kullanıyor: {addresses}',
+  'scanner.empty.hindered': 'Kontrol edilecek diğer noktalar',
   'scanner.empty.title': 'Hiçbir cihaz yanıt vermedi',
   'scanner.end.backgrounded':
     'Uygulama ekrandan çıkınca tarama sona erdi; eksik cihaz olabilir.',
