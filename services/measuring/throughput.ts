@@ -41,7 +41,11 @@ export const measureThroughput = (
     const elapsed = () => clock.monotonicMs() - start;
     const opens = plan.warmUpMs;
     const closes = opens + plan.windowMs;
-    const reportedAt = Array<number>(plan.streams).fill(0);
+    // Streams that start together also pause together, leaving the line idle.
+    const reportedAt = Array.from(
+      {length: plan.streams},
+      (_, nth) => (nth * opens) / plan.streams / 2,
+    );
     let counted = 0;
 
     const book = (nth: number, bytes: number) => {
@@ -54,13 +58,15 @@ export const measureThroughput = (
     };
 
     const errors: unknown[] = [];
-    const running = reportedAt.map((_, nth) =>
-      stream(bytes => book(nth, bytes), signal).catch(error => {
-        if (!signal.aborted) {
-          errors.push(error);
-          stop();
-        }
-      }),
+    const running = reportedAt.map((startsAt, nth) =>
+      sleep(startsAt, signal)
+        .then(() => stream(bytes => book(nth, bytes), signal))
+        .catch(error => {
+          if (!signal.aborted) {
+            errors.push(error);
+            stop();
+          }
+        }),
     );
     while (
       !signal.aborted &&
