@@ -88,6 +88,16 @@ export const editJob = (jobId: string, change: (draft: JobFile) => void) =>
     }
   });
 
+/** Removes those of these photo files that the job has not taken up. */
+export const discardPhotos = (jobId: string, fileUris: string[]) =>
+  inTurn((dispatch, _, {platform}) =>
+    tidyUp(
+      dispatch(current(jobId)).then(file =>
+        removeUnusedPhotos(platform.files, file, fileUris),
+      ),
+    ),
+  );
+
 /** Reads a job without opening it. */
 export const peekJob = (jobId: string) => inTurn(current(jobId));
 

@@ -2,8 +2,8 @@ import {newId} from '../domain/ids';
 import type {Photo} from '../domain/job';
 import {timestamp} from '../domain/time';
 import {photoPath, photosFolder} from './job-storage/photoFiles';
+import {discardPhotos} from './jobs';
 import type {Thunk} from './store';
-import {tidyUp} from './tidyUp';
 
 const photoQuality = {maxSide: 1600, quality: 80};
 
@@ -15,15 +15,6 @@ export interface PictureSource {
 }
 
 export type PhotoPlace = {jobId: string} & Pick<Photo, 'pointId' | 'phase'>;
-
-/** For photos that never became part of the job. */
-export const discardPhotos =
-  (jobId: string, photos: Pick<Photo, 'fileUri'>[]): Thunk<Promise<void>> =>
-  async (_dispatch, _getState, {platform: {files}}) => {
-    for (const photo of photos) {
-      await tidyUp(files.remove(photoPath(files, jobId, photo)));
-    }
-  };
 
 /** Puts a picture in the job's folder. The caller adds the photo to the job, or discards it. */
 export const importPhoto =
@@ -47,7 +38,7 @@ export const importPhoto =
       );
       return {...photo, width: Math.round(width), height: Math.round(height)};
     } catch (error) {
-      await dispatch(discardPhotos(jobId, [photo]));
+      await dispatch(discardPhotos(jobId, [photo.fileUri]));
       throw error;
     }
   };

@@ -1,6 +1,5 @@
 /** Keeps the settings, the scan options and the camera groups, through redux-persist. */
-import {createSlice} from '@reduxjs/toolkit';
-import type {PayloadAction, Reducer, Store} from '@reduxjs/toolkit';
+import type {Reducer, Store} from '@reduxjs/toolkit';
 import {getStoredState, persistReducer, persistStore} from 'redux-persist';
 import type {PersistedState, Persistor} from 'redux-persist';
 import * as v from 'valibot';
@@ -13,7 +12,8 @@ import {
   StoredDataError,
   upgraded,
 } from './formats';
-import type {ReadProblem} from './formats';
+import {preferencesSlice} from './preferencesSlice';
+import type {PreferencesProblem} from './preferencesSlice';
 import {scanOptionsSchema} from './scanOptions';
 import {settingsSchema} from './settings';
 
@@ -31,18 +31,6 @@ const preferencesSchema = v.partial(
     cameraGroups: cameraGroupsSchema,
   }),
 );
-
-type Problem = ReadProblem | 'slow' | 'notSaved';
-
-export const preferencesSlice = createSlice({
-  name: 'preferences',
-  initialState: {} as {problem?: Problem},
-  reducers: {
-    reported(state, {payload}: PayloadAction<Problem | undefined>) {
-      state.problem = payload;
-    },
-  },
-});
 
 const readPreferences = async (keyValues: KeyValues) => {
   const text = await keyValues.getItem(storedKey);
@@ -70,7 +58,7 @@ export const createPreferenceStorage = (keyValues: KeyValues) => {
   /** The latest value, until the phone has it. */
   let unsaved: string | undefined;
 
-  const report = (problem?: Problem) =>
+  const report = (problem?: PreferencesProblem) =>
     store.dispatch(preferencesSlice.actions.reported(problem));
 
   /** redux-persist writes nothing before this resolves, so what is stored stays as it is. */

@@ -119,7 +119,7 @@ export const JobEditor: FC<JobEditorProps> = ({job, onCreated}) => {
             required
             name={name}
             content="whole"
-            label={t(messages[name])}
+            label={t(messages[`profile.${name}`])}
           />
         ))}
         {(['headroomPct', 'remoteViewers'] as const).map(name => (
@@ -128,7 +128,7 @@ export const JobEditor: FC<JobEditorProps> = ({job, onCreated}) => {
             required
             name={name}
             content="whole"
-            label={t(messages[name])}
+            label={t(messages[`profile.${name}`])}
             hint={t(messages[`${name}.hint`])}
           />
         ))}

@@ -1,9 +1,8 @@
 import type {Rules} from '../../components/forms/rules';
+import {bitrateRange} from '../../domain/storageGroups';
 
-const mostKbps = 100000;
-
-/** A figure below 32 was meant as Mbps. A camera may have no sub stream. */
+/** A camera may have no sub stream. */
 export const bitrateRules = ({whole}: Rules) => ({
-  mainKbps: whole(32, mostKbps),
-  subKbps: whole(0, mostKbps),
+  mainKbps: whole(bitrateRange.min, bitrateRange.max),
+  subKbps: whole(0, bitrateRange.max),
 });

@@ -16,11 +16,11 @@ export const messages = scopedMessages('jobEditor', {
   cameraModel: 'Camera model',
   'cameraModel.hint': 'Any position can have a different one.',
   profile: 'Bitrate profile',
-  mainKbps: 'Main stream (kbps)',
-  subKbps: 'Sub stream (kbps)',
-  headroomPct: 'Scene headroom (%)',
+  'profile.mainKbps': 'Main stream (kbps)',
+  'profile.subKbps': 'Sub stream (kbps)',
+  'profile.headroomPct': 'Scene headroom (%)',
   'headroomPct.hint': 'Extra for busy scenes, rain and night noise.',
-  remoteViewers: 'Remote viewers',
+  'profile.remoteViewers': 'Remote viewers',
   'remoteViewers.hint':
     'People watching from outside the site at the same time.',
 });

@@ -1,10 +1,10 @@
 import type {FC} from 'react';
+import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
 import {Facts} from '../../components/Facts';
 import type {Fact} from '../../components/Facts';
 import {Inline} from '../../components/layout';
-import {View} from 'react-native';
 import type {JobFile} from '../../domain/job';
 import {latest} from '../../domain/jobFacts';
 import {uploadNeed, usableUploadPct} from '../../domain/upload';

@@ -16,6 +16,7 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import type {JobEntry} from '../../store/job-storage/jobIndex';
 import {listJobs} from '../../store/jobs';
 import {selectJobEntries} from '../../store/jobsSlice';
+import {StorageNotice} from '../storage-notice/StorageNotice';
 import {JobRow} from './JobRow';
 import {messages} from './messages';
 
@@ -81,6 +82,7 @@ export const JobList: FC = () => {
         renderItem={({item}) => <JobRow {...item} />}
         ListHeaderComponent={
           <Padded>
+            <StorageNotice />
             {listing === 'loading' && <Waiting label={t(messages.loading)} />}
             {listing === 'failed' && (
               <Notice

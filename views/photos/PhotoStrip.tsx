@@ -11,7 +11,8 @@ import {useNavigation} from '../../helpers/navigation';
 import {space} from '../../helpers/theme';
 import {useAppDispatch} from '../../store/hooks';
 import {photoPath} from '../../store/job-storage/photoFiles';
-import {discardPhotos, importPhoto} from '../../store/photos';
+import {discardPhotos} from '../../store/jobs';
+import {importPhoto} from '../../store/photos';
 import type {PhotoPlace, PictureSource} from '../../store/photos';
 import {messages} from './messages';
 import type {PhotoMarks} from './PhotoViewer';
@@ -48,7 +49,7 @@ export const PhotoStrip: FC<PhotoStripProps> = ({
     try {
       await onEdit(all => [...all, photo]);
     } catch (error) {
-      await dispatch(discardPhotos(place.jobId, [photo]));
+      await dispatch(discardPhotos(place.jobId, [photo.fileUri]));
       throw error;
     }
   };

@@ -29,7 +29,7 @@ export const CameraFields: FC<{job: Job}> = ({job}) => {
             key={name}
             name={name}
             content="whole"
-            label={t(jobMessages[name])}
+            label={t(jobMessages[`profile.${name}`])}
             hint={t(messages['bitrate.hint'])}
             placeholder={String(job[name])}
           />

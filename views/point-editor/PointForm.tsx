@@ -15,8 +15,7 @@ import {useTranslate} from '../../helpers/locale';
 import type {Translate} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/navigation';
 import {useAppDispatch} from '../../store/hooks';
-import {editJob, useJobFile} from '../../store/jobs';
-import {discardPhotos} from '../../store/photos';
+import {discardPhotos, editJob, useJobFile} from '../../store/jobs';
 import {LinkFacts} from '../link-measurement/LinkFacts';
 import {VerdictBadge} from '../link-measurement/VerdictBadge';
 import {PhotoStrip} from '../photos/PhotoStrip';
@@ -66,18 +65,12 @@ export const PointForm: FC<PointFormProps> = ({
   const fallbackName = point?.name ?? unusedName(file.points, t);
 
   const photos = useRef(initialValues.photos);
-  /** Photos whose files exist for this form's sake alone. */
-  const unsaved = useRef(new Set<string>());
-  useEffect(() => {
-    const left = unsaved.current;
-    return () =>
-      void dispatch(
-        discardPhotos(
-          jobId,
-          [...left].map(fileUri => ({fileUri})),
-        ),
-      );
-  }, [dispatch, jobId]);
+  // Whatever passed through the form and was not saved goes when the form does.
+  const [handled] = useState(() => new Set<string>());
+  useEffect(
+    () => () => void dispatch(discardPhotos(jobId, [...handled])),
+    [dispatch, jobId, handled],
+  );
 
   const afterSaving = useRef<'close' | 'measure' | 'next'>('close');
   const form = useForm({
@@ -94,7 +87,6 @@ export const PointForm: FC<PointFormProps> = ({
       await dispatch(
         editJob(jobId, draft => putPoint(draft, details, values.photos)),
       );
-      values.photos.forEach(({fileUri}) => unsaved.current.delete(fileUri));
       form.resetForm({values: {...values, name: details.name}});
       if (step === 'close') {
         await navigation.back();
@@ -113,11 +105,8 @@ export const PointForm: FC<PointFormProps> = ({
   };
 
   const editPhotos = (edit: PhotoEdit) => {
-    const known = new Set(photos.current.map(({id}) => id));
     photos.current = edit(photos.current);
-    photos.current
-      .filter(({id}) => !known.has(id))
-      .forEach(({fileUri}) => unsaved.current.add(fileUri));
+    photos.current.forEach(({fileUri}) => handled.add(fileUri));
     return form.setFieldValue('photos', photos.current);
   };
   const elsewhere = file.photos.filter(photo => !here(photo)).length;
