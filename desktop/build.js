@@ -37,6 +37,13 @@ const buildForNode = (entry, outfile, options) =>
     bundle: true,
     platform: 'node',
     target: 'node20',
+    // The builds that the phone runs: Node's own compress to other bytes.
+    alias: {
+      pdfkit: './node_modules/pdfkit/js/pdfkit.browser.mjs',
+      fontkit: './node_modules/fontkit/dist/browser/index.js',
+      '#binary-trie': './node_modules/unicode-properties/binaryTrie.browser.js',
+      '#dictionary-data': './node_modules/brotli/dec/dictionary-browser.js',
+    },
     metafile: true,
     logLevel: 'silent',
     ...options,

@@ -4,6 +4,7 @@
  * writes replaces `path` only once the whole PDF is written, and otherwise
  * leaves nothing behind. The PDF libraries and fonts load on first use.
  */
+import type {Draft} from './draft';
 import type {
   IssueDetails,
   RecordFacts,
@@ -14,27 +15,18 @@ import type {
 } from './types';
 
 export {printedPhotos} from './content/printedPhotos';
+export {reportIdOf} from './content/reportId';
+export type {Draft} from './draft';
 export {ReportError, type ReportFault} from './reportError';
 export type * from './types';
 
-/** Held in memory only. Prepare a new one after any change to its source. */
-export interface Draft {
-  /** What people sign: keep it as `signing.digest`. */
-  digest: string;
-  /** The size of the PDF, estimated. */
-  expectedBytes: number;
-  /** The photo files that it prints (the smaller copies, if any), without the logo. */
-  photoPaths: string[];
-}
-
 /** Gathers what the report will say and hashes its photos. Loads no font. */
 export const prepareDraft = async (
-  _host: ReportHost,
-  _source: ReportSource,
-  _work?: Work,
-): Promise<Draft> => {
-  throw new Error('UNWRITTEN');
-};
+  host: ReportHost,
+  source: ReportSource,
+  work?: Work,
+): Promise<Draft> =>
+  (await import('./draft')).makeDraft(host.files, source, work);
 
 /**
  * Writes the draft, marked as one on every page, with the id, time and
@@ -42,28 +34,28 @@ export const prepareDraft = async (
  * given for other content are left out.
  */
 export const writePreview = async (
-  _host: ReportHost,
-  _draft: Draft,
-  _details: IssueDetails & {path: string},
-  _work?: Work,
+  host: ReportHost,
+  draft: Draft,
+  details: IssueDetails & {path: string},
+  work?: Work,
 ): Promise<void> => {
-  throw new Error('UNWRITTEN');
+  const {writeDraft} = await import('./issue');
+  await writeDraft(host, draft, details, 'Draft', work);
 };
-
-/** The id that `issueRecord` gives, for naming the file: `3FA91C-20270106-02`. */
-export {reportIdOf} from './content/reportId';
 
 /**
  * Freezes the draft and writes the record. Rejects with `signedOtherContent`
  * if `signing.digest` is set and is not the draft's.
  */
 export const issueRecord = async (
-  _host: ReportHost,
-  _draft: Draft,
-  _details: IssueDetails & {path: string; watermark: boolean},
-  _work?: Work,
+  host: ReportHost,
+  draft: Draft,
+  details: IssueDetails & {path: string; watermark: boolean},
+  work?: Work,
 ): Promise<RecordFacts> => {
-  throw new Error('UNWRITTEN');
+  const {writeDraft} = await import('./issue');
+  const stamp = details.watermark ? 'Watermark' : 'None';
+  return writeDraft(host, draft, details, stamp, work);
 };
 
 /**
@@ -73,18 +65,15 @@ export const issueRecord = async (
  * another layout version, which can still be shared as it is.
  */
 export const rewriteRecord = async (
-  _host: ReportHost,
-  _details: {from: string; path: string; watermark: boolean},
-  _work?: Work,
-): Promise<RecordFacts> => {
-  throw new Error('UNWRITTEN');
-};
+  host: ReportHost,
+  details: {from: string; path: string; watermark: boolean},
+  work?: Work,
+): Promise<RecordFacts> =>
+  (await import('./rewrite')).rewrite(host, details, work);
 
 /** Rejects with `notARecord`, `draft` or `altered`. */
 export const verifyRecord = async (
-  _host: ReportHost,
-  _path: string,
-  _work?: Work,
-): Promise<Verification> => {
-  throw new Error('UNWRITTEN');
-};
+  host: ReportHost,
+  path: string,
+  work?: Work,
+): Promise<Verification> => (await import('./verify')).verify(host, path, work);

@@ -1,0 +1,216 @@
+import {cameraChecks, systemChecks, type CheckResult} from '../../domain/job';
+import type {AcceptanceContent} from '../content/schema';
+import {banner, bullets, facts, tiles} from '../layout/blocks';
+import type {Flow} from '../layout/flow';
+import {photoGrid} from '../layout/photoGrid';
+import {table, type Cell} from '../layout/table';
+import {styles} from '../layout/theme';
+import {styled} from '../layout/typesetter';
+import type {Wording} from '../wording';
+import {deviceSections} from './devices';
+import {
+  captioned,
+  identifier,
+  integrity,
+  jobFacts,
+  letterhead,
+  locationOf,
+  positionCells,
+  positionColumns,
+  positionTitle,
+  remark,
+  written,
+} from './parts';
+import {signatureBlock} from './signatures';
+
+type Section = (
+  flow: Flow,
+  words: Wording,
+  content: AcceptanceContent,
+) => Promise<void>;
+
+const outcomeColours = {
+  accepted: 'good',
+  withReservations: 'caution',
+  notAccepted: 'bad',
+  open: 'muted',
+} as const;
+
+const resultStyles = {
+  pass: {...styles.cellStrong, colour: 'good'},
+  fail: {...styles.cellStrong, colour: 'bad'},
+  notApplicable: styles.cell,
+  notChecked: styles.label,
+} as const;
+
+const resultCell = (
+  {say}: Wording,
+  result: CheckResult | 'notChecked' = 'notChecked',
+): Cell => [styled(say(`check.${result}`), resultStyles[result])];
+
+const summary: Section = async (flow, words, content) => {
+  const {say} = words;
+  const {positions, defects, outcome = 'open', guaranteeStart} = content;
+  await letterhead(flow, content);
+  await flow.paragraph([styled(say('title.acceptance'), styles.title)]);
+  flow.y += 6;
+  await facts(flow, [
+    ...jobFacts(words, content),
+    [say('fact.guaranteeStart'), identifier(guaranteeStart, styles.body)],
+  ]);
+  flow.y += 12;
+  const colour = outcomeColours[outcome];
+  await banner(
+    flow,
+    [
+      styled(say('outcome.title'), styles.label),
+      styled(say(`outcome.${outcome}`), {...styles.heading, colour}),
+    ],
+    colour,
+  );
+  flow.y += 6;
+  const installed = positions.filter(({device}) => device).length;
+  const leftOut = positions.filter(position => position.leftOut).length;
+  const counts = [
+    ['positions', positions.length],
+    ['installed', installed],
+    ['leftOut', leftOut],
+    ['noDevice', positions.length - installed - leftOut],
+    ['defects', defects.length],
+  ] as const;
+  await tiles(
+    flow,
+    counts.map(([name, count]) => [
+      styled(String(count), styles.figure),
+      styled(say(`tally.${name}`), styles.label),
+    ]),
+  );
+};
+
+const checks: Section = async (flow, words, content) => {
+  const {say} = words;
+  if (content.positions.some(position => position.checks)) {
+    await flow.heading(say('section.cameraChecks'));
+    await table(
+      flow,
+      [
+        ...positionColumns(words),
+        ...cameraChecks.map(name => ({title: say(`check.${name}`), least: 96})),
+      ],
+      content.positions
+        .filter(position => position.device || position.checks)
+        .map(position => [
+          ...positionCells(position),
+          ...cameraChecks.map(name =>
+            resultCell(words, position.checks?.[name]),
+          ),
+        ]),
+    );
+  }
+  if (content.systemChecks) {
+    await flow.heading(say('section.systemChecks'));
+    await table(
+      flow,
+      [
+        {title: say('column.check'), share: 1},
+        {title: say('column.result'), least: 96},
+      ],
+      systemChecks.map(name => [
+        written(say(`check.${name}`)),
+        resultCell(words, content.systemChecks?.[name]),
+      ]),
+    );
+  }
+};
+
+const defectList: Section = async (flow, words, {defects, positions}) => {
+  const {say} = words;
+  if (defects.length === 0) {
+    return;
+  }
+  await flow.heading(say('section.defects'));
+  await table(
+    flow,
+    [
+      {title: say('column.position'), share: 1, least: 100},
+      {title: say('column.defect'), share: 8, alignment: 'reading'},
+      {title: say('column.dueDate'), least: 96},
+    ],
+    defects.map(({position, description, dueDate}) => [
+      [
+        styled(
+          position
+            ? positionTitle(words, positions[position - 1])
+            : say('defect.system'),
+          styles.cellStrong,
+        ),
+      ],
+      written(description),
+      dueDate ? identifier(dueDate) : remark(say('defect.noDate')),
+    ]),
+  );
+};
+
+const notes: Section = async (flow, words, {positions}) => {
+  const rows = positions
+    .filter(position => position.notes || position.location)
+    .map(position => [
+      ...positionCells(position),
+      [
+        ...written(position.notes),
+        ...locationOf(words, position, styles.small),
+      ],
+    ]);
+  if (rows.length > 0) {
+    await flow.heading(words.say('section.notes'));
+    await table(
+      flow,
+      [
+        ...positionColumns(words),
+        {title: words.say('column.notes'), share: 12, alignment: 'reading'},
+      ],
+      rows,
+    );
+  }
+};
+
+const photos: Section = async (flow, words, {positions}) => {
+  const all = positions.flatMap(position => captioned(words, position));
+  if (all.length > 0) {
+    await flow.heading(words.say('photos.title'));
+    await photoGrid(flow, all);
+  }
+};
+
+/** People sign on the page that states the record's limits, never on a page alone. */
+const closingHeight = 480;
+
+const closing: Section = async (flow, words, content) => {
+  const {say} = words;
+  const {statements, outcome} = content;
+  await flow.heading(say('notClaimed.title'));
+  await flow.reserve(closingHeight);
+  await bullets(flow, statements.notClaimed, styles.cell);
+  await integrity(flow, words, content);
+  await signatureBlock(flow, words, content, [
+    styled(statements.declaration, styles.body),
+    styled(
+      `${say('outcome.title')}: ${say(`outcome.${outcome ?? 'open'}`)}`,
+      styles.strong,
+    ),
+  ]);
+};
+
+export const acceptancePages: Section = async (...page) => {
+  for (const section of [
+    summary,
+    deviceSections,
+    checks,
+    defectList,
+    notes,
+    photos,
+    closing,
+  ]) {
+    await section(...page);
+  }
+};

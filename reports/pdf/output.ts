@@ -1,0 +1,81 @@
+import type {Files} from '../../platform/files';
+import {
+  embeddedSize,
+  pictureError,
+  type PictureSource,
+} from '../photos/openPicture';
+
+/** Takes a PDF in order, a part at a time. */
+export interface Output {
+  bytes(bytes: Uint8Array): Promise<void>;
+  picture(source: PictureSource): Promise<void>;
+}
+
+/** Takes a list, since a long report has more parts than a call has arguments. */
+export const joinBytes = (parts: readonly Uint8Array[]) => {
+  const joined = new Uint8Array(
+    parts.reduce((sum, part) => sum + part.length, 0),
+  );
+  let at = 0;
+  for (const part of parts) {
+    joined.set(part, at);
+    at += part.length;
+  }
+  return joined;
+};
+
+/** Each call to the phone's file system costs far more than its bytes. */
+const batchBytes = 256 * 1024;
+
+/** Writes beside `path` and moves the result there, so `path` is whole or untouched. */
+export const writeWhole = async (
+  files: Files,
+  path: string,
+  write: (output: Output) => Promise<void>,
+) => {
+  const partial = `${path}.partial`;
+  let batch: Uint8Array[] = [];
+  let [flushed, length] = [0, 0];
+  const flush = async () => {
+    await files.appendBytes(partial, joinBytes(batch));
+    [batch, flushed] = [[], length];
+  };
+  const bytes = async (part: Uint8Array) => {
+    batch.push(part);
+    length += part.length;
+    if (length - flushed > batchBytes) {
+      await flush();
+    }
+  };
+  const picture = async (source: PictureSource) => {
+    const size = await files.size(source.path);
+    if (size !== source.fileSize) {
+      throw size === undefined
+        ? pictureError('photoMissing', source, 'is missing')
+        : pictureError('photoDamaged', source, 'changed after the draft');
+    }
+    if (source.ranges) {
+      for (const [start, end] of source.ranges) {
+        await bytes(await files.readBytes(source.path, start, end));
+      }
+    } else {
+      await flush();
+      await files.appendFile(partial, source.path);
+      flushed = length += embeddedSize(source);
+    }
+  };
+
+  try {
+    await files.writeBytes(partial, new Uint8Array());
+    await write({bytes, picture});
+    await flush();
+    if ((await files.size(partial)) !== length) {
+      throw new Error(`${path} was not written in full`);
+    }
+    await files.remove(path);
+    await files.move(partial, path);
+    return length;
+  } finally {
+    await files.remove(partial);
+  }
+};

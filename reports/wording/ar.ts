@@ -1,0 +1,238 @@
+import type {Phrases} from './en';
+
+export const ar: Phrases = {
+  decimalMark: '.',
+  listSeparator: '، ',
+  unknown: 'غير معروف',
+  'unit.mbps': '{n} Mbps',
+  'unit.kbps': '{n} kbps',
+  'unit.ms': '{n} ms',
+  'unit.dbm': '{n} dBm',
+  'unit.percent': '{n}%',
+  'unit.metres': '{n} m',
+  'unit.feet': '{n} ft',
+
+  'title.acceptance': 'محضر الاستلام',
+  'title.survey': 'تقرير المعاينة',
+  'title.surveySubject': 'مواضع الكاميرات واتصالها بالشبكة وخط الإنترنت',
+  'footer.fingerprint': 'البصمة الرقمية (SHA-256)',
+  'footer.page': 'صفحة {page} من {pages}',
+  'stamp.draftWord': 'مسودة',
+  'stamp.draft': 'مسودة لم تصدر بعد. الرقم والوقت والبصمة مؤقتة.',
+  'stamp.watermark': 'أُعدّ باستخدام {product}',
+
+  'fact.reportId': 'رقم المستند',
+  'fact.issuedAt': 'تاريخ الإصدار',
+  'fact.replaces': 'يحل محل',
+  'fact.customer': 'العميل',
+  'fact.address': 'الموقع',
+  'fact.phone': 'الهاتف',
+  'fact.signer': 'ممثل العميل',
+  'fact.technician': 'الفني',
+  'fact.recording': 'التسجيل',
+  'fact.plannedModel': 'الطراز المخطط',
+  'fact.guaranteeStart': 'بداية الضمان',
+  'fact.time': 'الوقت',
+  'recording.nvr': 'جهاز تسجيل شبكي (NVR)',
+  'recording.dvr': 'جهاز تسجيل رقمي (DVR)',
+  'recording.sdCard': 'بطاقة SD في كل كاميرا',
+  'recording.cloud': 'سحابي',
+
+  'position.title': '\u200f{number}. {name}',
+  'position.reference': 'رقم\u00a0{number}',
+  'position.streams': 'البث الرئيسي {main}، والبث الفرعي {sub}',
+  'position.location': 'الإحداثيات',
+  'position.notes': 'ملاحظات',
+  'photos.title': 'الصور',
+  'photos.leftOut': 'غير مدرجة في هذا المستند',
+  'photos.withheld': 'صور محجوبة لأنها تُظهر ملصق جهاز: {count}',
+  'photo.survey': 'المعاينة',
+  'photo.installed': 'بعد التركيب',
+
+  'column.number': 'م',
+  'column.position': 'الموضع',
+  'column.device': 'الطراز والرقم التسلسلي',
+  'column.address': 'عنوانا IP و MAC',
+  'column.networkCheck': 'فحص الشبكة',
+  'column.equipment': 'الجهاز',
+  'column.reason': 'السبب',
+  'column.removedDevice': 'الجهاز المُزال',
+  'column.reasonAndDate': 'السبب والتاريخ',
+  'column.check': 'الفحص',
+  'column.result': 'النتيجة',
+  'column.defect': 'العيب',
+  'column.dueDate': 'موعد الإصلاح',
+  'column.notes': 'الملاحظات والإحداثيات',
+  'column.item': 'البند',
+  'column.link': 'الاتصال',
+
+  'section.devices': 'الأجهزة المركّبة',
+  'section.equipment': 'معدات أخرى',
+  'section.withoutDevice': 'مواضع بلا جهاز',
+  'section.replaced': 'الأجهزة المستبدلة',
+  'section.cameraChecks': 'فحوص الكاميرات',
+  'section.systemChecks': 'فحوص النظام',
+  'section.defects': 'العيوب',
+  'section.notes': 'الملاحظات حسب الموضع',
+  'section.tally': 'عدد المواضع: {count}',
+  'section.line': 'خط الإنترنت',
+  'section.upload': 'سرعة الرفع اللازمة',
+  'section.summary': 'الملخص',
+  'section.positions': 'المواضع',
+  'section.conclusion': 'الخلاصة',
+  'section.thresholds': 'الحدود المعتمدة ومصادرها',
+  'section.method': 'الطريقة وحدودها',
+
+  'outcome.title': 'النتيجة',
+  'outcome.accepted': 'مقبول',
+  'outcome.withReservations': 'مقبول مع تحفظات',
+  'outcome.notAccepted': 'غير مقبول',
+  'outcome.open': 'لم تُسجَّل',
+  'tally.positions': 'المواضع',
+  'tally.installed': 'تم تركيبها',
+  'tally.leftOut': 'مستبعدة',
+  'tally.noDevice': 'بلا جهاز مسجَّل',
+  'tally.defects': 'العيوب المسجَّلة',
+
+  'device.noModel': 'الطراز غير معروف',
+  'device.noSerial': 'الرقم التسلسلي غير معروف',
+  'device.noIp': 'عنوان IP غير معروف',
+  'device.noMac': 'عنوان MAC غير معروف',
+  'device.labelSerial': 'على الملصق: {value}',
+  'device.firmware': 'البرنامج الثابت: {value}',
+  'device.planned': 'المخطط: {value}',
+  'device.macInferred': 'عنوان MAC مستنتَج',
+  'device.macInferredNote':
+    'عنوان MAC المستنتَج مأخوذ من معرّف ONVIF للجهاز، ولم يصرّح به الجهاز نفسه.',
+  'source.label': 'من الملصق',
+  'source.scan': 'من فحص الشبكة',
+  'source.typed': 'أُدخل يدويًا',
+  'equipment.recorder': 'جهاز التسجيل',
+  'equipment.disk': 'قرص التخزين',
+  'equipment.switch': 'مبدّل الشبكة',
+  'equipment.other': 'أخرى',
+  'network.seen': 'ظهر على الشبكة',
+  'network.seenElsewhere': 'ظهر بعنوان آخر',
+  'network.unconfirmed': 'تعذّر التأكد',
+  'network.silence':
+    'عبارة «تعذّر التأكد» لا تعني وجود عطل، فالكاميرا الموصولة خلف جهاز التسجيل أو بشبكة أخرى لا تستجيب للفحص.',
+
+  'check.pass': 'مطابق',
+  'check.fail': 'غير مطابق',
+  'check.notApplicable': 'لا ينطبق',
+  'check.notChecked': 'لم يُفحص',
+  'check.view': 'مجال الرؤية',
+  'check.recording': 'التسجيل',
+  'check.night': 'الصورة الليلية',
+  'check.clock': 'التاريخ والوقت صحيحان',
+  'check.playback': 'تشغيل التسجيلات',
+  'check.remoteView': 'المشاهدة عن بُعد',
+  'check.passwords': 'تسليم كلمات المرور',
+  'check.training': 'تدريب العميل',
+  'defect.system': 'عام',
+  'defect.noDate': 'لم يُحدَّد موعد',
+
+  'notClaimed.title': 'ما لا يثبته هذا المحضر',
+  'notClaimed.later':
+    'يصف المحضر التركيب في الأوقات المذكورة فقط، ولا يتناول حالته بعد ذلك، ولا التغطية خارج ما تُظهره الصور، ولا مدة حفظ التسجيلات.',
+  'notClaimed.checks':
+    'لم تُجرَ إلا الفحوص المذكورة مع نتائجها. وظهور الجهاز على الشبكة لا يثبت أنه يسجّل أو يعطي صورة صالحة.',
+  'notClaimed.identity':
+    'الطرازات والأرقام التسلسلية والعناوين مدوَّنة كما وردت في الملصقات أو من الأجهزة أو من الفني، ولم يُتحقق منها لدى الشركات المصنّعة.',
+  'notClaimed.standards':
+    'ليس المحضر شهادة مطابقة لأي معيار أو قانون، بما في ذلك ما يخص الخصوصية والسلامة الكهربائية وأمن الشبكات.',
+  'notClaimed.contract':
+    'لا يغيّر المحضر العقد ولا شروط أي ضمان، ولا يتعهد بأن النظام يمنع الخسائر.',
+  'integrity.title': 'عن البصمة الرقمية',
+  'integrity.text':
+    'البصمة الرقمية أسفل كل صفحة هي قيمة SHA-256 لمحتوى هذا المستند، وهو مرفق بالملف باسم record.json. تُظهر البصمة أن المحتوى لم يتغير، لكنها لا تثبت من وقّع ولا متى، ولا تشمل ما يُضاف بخط اليد على الورق. ولا تُكشف إعادة إصدار المستند بمحتوى آخر إلا بمقارنته بنسخة الطرف الآخر، لذا ينبغي أن يحتفظ كل طرف بهذا الملف.',
+
+  'signing.title': 'التوقيعات',
+  'signing.declaration':
+    'اطّلع الموقّعون أدناه على هذا المحضر، ويؤكدون أنه يبيّن ما رُكّب وما فُحص وما بقي معلّقًا.',
+  'signing.received': 'توقيع العميل يؤكد استلام هذا التقرير فقط.',
+  'signing.customer': 'عن العميل',
+  'signing.technician': 'عن شركة التركيب',
+  'signing.name': 'الاسم:',
+  'signing.screen': 'وُقّع على الشاشة',
+  'signing.paper': 'التوقيع والتاريخ',
+  'signing.absent': 'لم يحضر',
+  'signing.declined': 'امتنع عن التوقيع',
+  'signing.unsigned': 'غير موقّع',
+
+  'verdict.good': 'جيد',
+  'verdict.fair': 'مقبول',
+  'verdict.poor': 'ضعيف',
+  'verdict.noAnswer': 'لم يستجب الموجّه',
+  'verdict.cabled': 'سلكي',
+  'verdict.notMeasured': 'لم يُقَس',
+  'verdict.leftOut': 'مستبعد',
+  'figure.download': 'التنزيل',
+  'figure.upload': 'الرفع',
+  'figure.latency': 'زمن الاستجابة',
+  'figure.jitter': 'التذبذب',
+  'figure.loss': 'فقدان الحزم',
+  'figure.signal': 'الإشارة',
+  'figure.channel': 'القناة',
+  'figure.linkRate': 'سرعة الاتصال',
+  'figure.score': 'الدرجة',
+  'reading.missing': 'لم يُقَس: {list}',
+  'reading.blank':
+    'الشَّرطة تعني أن القيمة لم تُقَس أو لم تُقيَّم. وتُعطى الدرجة على شكل مدى إذا لم تُقَس الإشارة.',
+  'reading.probes': 'الاختبارات',
+  'reading.answers': 'المرسلة {sent}، والمُجابة {answered}',
+
+  'line.notMeasured': 'لم يُقَس خط الإنترنت.',
+  'line.isp': 'مزوّد الخدمة',
+  'line.source': 'المصدر',
+  'line.tested': 'اختبار سرعة من هاتف الفني.',
+  'line.enteredByHand': 'أُدخلت أرقام الخط يدويًا ولم يقسها التطبيق.',
+  'line.overMobileData':
+    'أُجري الاختبار عبر بيانات الجوال، فلا يدل على خط الموقع نفسه.',
+  'upload.cameras':
+    'الكاميرات ({count}): البث الرئيسي والفرعي مع هامش {headroom}',
+  'upload.viewers': 'المشاهدون عن بُعد ({count})',
+  'upload.required': 'المطلوب',
+  'upload.measured': 'سرعة الرفع في الخط',
+  'upload.usable': 'المتاح: {share} من الخط',
+  'upload.offSite':
+    'التسجيل خارج الموقع، لذا يمر بث كل الكاميرات عبر الخط. ويستهلك كل مشاهد عن بُعد بثًا فرعيًا واحدًا.',
+  'upload.onSite':
+    'التسجيل داخل الموقع، لذا لا يستخدم الخط إلا المشاهدون عن بُعد، ويستهلك كل منهم بثًا رئيسيًا واحدًا.',
+
+  'conclusion.upload.pass': 'الخط كافٍ: المطلوب {required}، والمتاح {usable}.',
+  'conclusion.upload.fail':
+    'الخط غير كافٍ: المطلوب {required}، والمتاح {usable}. يلزم رفع أسرع أو معدلات بث أقل.',
+  'conclusion.upload.notMeasured':
+    'سرعة الرفع المطلوبة {required}. لم يُقَس الخط، فلا حكم عليه.',
+  'conclusion.good': 'مواضع اتصالها اللاسلكي جيد: {list}.',
+  'conclusion.fair': 'مواضع اتصالها مقبول، وقد يتقطع فيها البث أحيانًا: {list}.',
+  'conclusion.poor':
+    'مواضع اتصالها ضعيف، وتحتاج إلى كابل أو نقطة وصول أقرب: {list}.',
+  'conclusion.noAnswer':
+    'مواضع لم يستجب فيها الموجّه، فلا حكم على اتصالها: {list}.',
+  'conclusion.notMeasured': 'مواضع لم تُقَس: {list}.',
+  'conclusion.cabled': 'مواضع ستوصل بكابل، فلا يُقيَّم اتصالها اللاسلكي: {list}.',
+  'conclusion.range':
+    'مواضع لم تُقَس فيها الإشارة، فقد يكون اتصالها أسوأ من تقديره: {list}.',
+  'thresholds.score':
+    'تبدأ درجة الاتصال من 100، ويُخصم منها 1 عن كل {latencyStep} من زمن الاستجابة فوق {latency}، و {pointsPerJitterMs} عن كل ملّي ثانية من التذبذب فوق {jitter}، و {pointsPerLossPct} عن كل واحد بالمئة من فقدان الحزم.',
+  'thresholds.signal':
+    'يُخصم {pointsPerDb} عن كل ديسيبل تقل به الإشارة عن {floor}، بحد أقصى {signalPoints}. وإذا لم يُعطِ الهاتف قيمة الإشارة، كما في iOS، تكون الدرجة مدى يمتد {signalPoints} درجة إلى الأسفل، ويُحكم عليها بحده الأعلى.',
+  'thresholds.grades':
+    'الاتصال جيد من {goodFrom} درجة، ومقبول من {fairFrom}، وضعيف دون ذلك.',
+  'thresholds.upload':
+    'يُعد الخط كافيًا إذا لم تتجاوز سرعة الرفع المطلوبة {usable} من سرعة الرفع فيه. وتُقارن الأرقام قبل تقريبها.',
+  'thresholds.sources':
+    'هذه الحدود من وضع التطبيق نفسه ولا يحددها أي معيار، أما القيمة {floor} فتتبع الممارسة الشائعة لنقل الفيديو لاسلكيًا.',
+  'method.probes':
+    'يُقاس كل موضع من هاتف موجود فيه. الاختبار الواحد مصافحة TCP موقوتة مع الموجّه، ويُعد الرفض إجابة. ويُترك الاختبار غير المُجاب قبل إعادة إرساله، في أقل من ثانية، فيُحسب مفقودًا.',
+  'method.jitter':
+    'زمن الاستجابة هو متوسط زمن الذهاب والإياب، والتذبذب هو متوسط الفرق المطلق بين كل زمنين متتاليين. ولا يمكن قياس الفقدان بدقة أعلى من اختبار واحد.',
+  'method.line':
+    'يجري اختبار السرعة من الهاتف إلى خادم واحد، فقد تحدّ منه الشبكة اللاسلكية أو ذلك الخادم. ويؤخذ زمن الاستجابة والتذبذب والفقدان من اختبارات مماثلة تُرسل إلى الخادم نفسه.',
+  'method.upload':
+    'تُحسب سرعة الرفع المطلوبة من معدلات البث المخطط لها، أما معدل الكاميرا الفعلي فيتغير بتغير المشهد والإضاءة.',
+  'method.limits':
+    'كل قراءة تخص لحظتها فقط، وهوائي الهاتف يختلف عن هوائي الكاميرا. وليس هذا التقرير ضمانًا للأداء ولا شهادة وفق أي معيار.',
+};
