@@ -400,6 +400,7 @@ export const en = {
   'line.upload': 'Upload',
   'link.answered': 'Answered',
   'link.channel': 'Channel',
+  'link.comma': ',',
   'link.finding': 'Looking for the router…',
   'link.hold': 'Hold the phone still, where the camera will be.',
   'link.iosNotice':
@@ -415,7 +416,6 @@ export const en = {
   'link.probing': 'Probe {done} of {total}',
   'link.score': 'Score',
   'link.sent': 'Probes sent',
-  'link.separator': '{first}, {second}',
   'link.signal': 'Signal',
   'link.stopped': 'Stopped. Nothing was saved.',
   'link.title': 'Link measurement',

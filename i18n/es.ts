@@ -416,6 +416,7 @@ export const es: Catalogue = {
   'line.upload': 'Subida',
   'link.answered': 'Respondidos',
   'link.channel': 'Canal',
+  'link.comma': ',',
   'link.finding': 'Buscando el router…',
   'link.hold': 'Mantenga el teléfono quieto donde irá la cámara.',
   'link.iosNotice':
@@ -431,7 +432,6 @@ export const es: Catalogue = {
   'link.probing': 'Sondeo {done} de {total}',
   'link.score': 'Puntuación',
   'link.sent': 'Sondeos enviados',
-  'link.separator': '{first}, {second}',
   'link.signal': 'Señal',
   'link.stopped': 'Detenido. No se guardó nada.',
   'link.title': 'Medición del enlace',
@@ -651,7 +651,7 @@ export const es: Catalogue = {
   'ports.state.closed': 'Cerrado',
   'ports.state.open': 'Abierto',
   'ports.time': 'Tiempo',
-  'ports.title': 'Comprobar puertos',
+  'ports.title': 'Comprobador de puertos',
   'ports.useWanIp': 'Usar mi IP WAN',
   'ports.wanIp.carrierGrade':
     'La dirección WAN del router, {address}, es de CGNAT: el proveedor comparte una dirección pública entre sus clientes. La redirección no funcionará hasta que dé al sitio una propia.',

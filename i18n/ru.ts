@@ -407,6 +407,7 @@ export const ru: Catalogue = {
   'line.upload': 'Отдача',
   'link.answered': 'Получено ответов',
   'link.channel': 'Канал',
+  'link.comma': ',',
   'link.finding': 'Поиск роутера…',
   'link.hold': 'Держите телефон неподвижно там, где будет камера.',
   'link.iosNotice':
@@ -422,7 +423,6 @@ export const ru: Catalogue = {
   'link.probing': 'Запрос {done} из {total}',
   'link.score': 'Оценка',
   'link.sent': 'Отправлено',
-  'link.separator': '{first}, {second}',
   'link.signal': 'Сигнал',
   'link.stopped': 'Остановлено. Ничего не сохранено.',
   'link.title': 'Замер связи',

@@ -406,6 +406,7 @@ export const tr: Catalogue = {
   'line.upload': 'Yükleme',
   'link.answered': 'Yanıtlanan',
   'link.channel': 'Kanal',
+  'link.comma': ',',
   'link.finding': 'Yönlendirici aranıyor…',
   'link.hold': 'Telefonu kameranın takılacağı yerde sabit tutun.',
   'link.iosNotice':
@@ -421,7 +422,6 @@ export const tr: Catalogue = {
   'link.probing': 'Deneme {done} / {total}',
   'link.score': 'Puan',
   'link.sent': 'Gönderilen',
-  'link.separator': '{first}, {second}',
   'link.signal': 'Sinyal',
   'link.stopped': 'Durduruldu. Hiçbir şey kaydedilmedi.',
   'link.title': 'Bağlantı ölçümü',
@@ -639,7 +639,7 @@ export const tr: Catalogue = {
   'ports.state.closed': 'Kapalı',
   'ports.state.open': 'Açık',
   'ports.time': 'Süre',
-  'ports.title': 'Port denetimi',
+  'ports.title': 'Port kontrolü',
   'ports.useWanIp': 'WAN IP adresimi kullan',
   'ports.wanIp.carrierGrade':
     'Yönlendiricinin WAN adresi ({address}) bir CGNAT adresi: sağlayıcı tek bir genel adresi müşterileri arasında paylaştırıyor. Sahaya kendi adresi verilmeden port yönlendirme çalışmaz.',
