@@ -23,6 +23,8 @@ export interface UdpSocket {
 }
 
 export interface Udp {
+  /** Datagrams that the host can take in a second, if more than a phone can. */
+  readsPerSecond?: number;
   /** Rejects with a NetworkError. */
   open(options: UdpOptions): Promise<UdpSocket>;
 }

@@ -8,6 +8,8 @@ import {toNetworkError} from './nodeFault';
 const recvBufferSize = 4 * 1024 * 1024;
 
 export const nodeUdp: Udp = {
+  // Node could read more; this is about as much as a busy Wi-Fi should carry.
+  readsPerSecond: 3000,
   async open({port, group, localAddress, onDatagram, onError}) {
     // With reuse, Linux may give two sockets the same "free" port.
     const socket = createSocket({type: 'udp4', reuseAddr: port !== 0});

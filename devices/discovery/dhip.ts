@@ -102,7 +102,13 @@ export const dhip: WireProtocol = {
   port: 37810,
   group: '239.255.255.251',
   answersToGroup: true,
-  round: [search(1), search(0), {...search(1), broadcast: true}, legacyProbe],
+  round: [
+    search(1),
+    search(0),
+    {...search(1), broadcast: true},
+    legacyProbe,
+    {...search(0), broadcast: true},
+  ],
   unicast: [search(1)],
   recognise(bytes, text) {
     if (isLegacyReply(bytes)) {

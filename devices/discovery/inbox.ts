@@ -13,7 +13,11 @@ const maxCountedRepeats = 100;
 /** Reads datagrams into the roster, parsing each distinct reply once. */
 export class Inbox {
   private readonly timesHeard = new Map<string, number>();
-  private readonly answered = new Set<string>();
+  private readonly answered: Record<Protocol, Set<string>> = {
+    onvif: new Set(),
+    dhip: new Set(),
+    sadp: new Set(),
+  };
   private remembered = 0;
 
   constructor(
@@ -23,7 +27,11 @@ export class Inbox {
   ) {}
 
   hasAnswered(protocol: Protocol, ip: string) {
-    return this.answered.has(protocol + ip);
+    return this.answered[protocol].has(ip);
+  }
+
+  addressesHeard(protocol: Protocol) {
+    return this.answered[protocol].size;
   }
 
   receive({bytes, address}: Datagram) {
@@ -58,7 +66,7 @@ export class Inbox {
     }
     const atMs = Math.round(this.pace.elapsedMs());
     const news = sightings.filter(sighting => this.roster.add(sighting, atMs));
-    news.forEach(({protocol, ip}) => this.answered.add(protocol + ip));
+    news.forEach(({protocol, ip}) => this.answered[protocol].add(ip));
     this.pace.countReply(news.length > 0);
   }
 }

@@ -2,6 +2,7 @@ import type {Device} from '../../domain/device';
 import type {Platform} from '../../platform/platform';
 import {askOpenly} from '../identity/askOpenly';
 import type {Roster} from './roster';
+import {noAddress} from './sighting';
 
 const maxAtOnce = 4;
 
@@ -13,6 +14,7 @@ export const settleMs = 800;
 
 const isWorthAsking = (device: Device) =>
   device.onvifPort !== undefined &&
+  device.ip !== noAddress &&
   !device.duplicateIp &&
   (device.serial === undefined || device.firmware === undefined);
 

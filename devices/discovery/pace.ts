@@ -1,10 +1,18 @@
+import {sleep} from '../../platform/clock';
+
 /** Replies a second that a phone can read and stay responsive. */
-const repliesPerSecond = 1000;
+const phoneReadsPerSecond = 1000;
 /** Once nothing is new, repeats are worth far less of its time. */
-const quietRepliesPerSecond = 200;
+const quietSlowdown = 4;
 const quietAfterMs = 1000;
-const allowedBacklogMs = 40;
+const allowedBacklogMs = 10;
 const maxBacklogMs = 1500;
+/** Timers follow the screen's frames, so this much is no sign of load. */
+const maxLateMs = 25;
+/** Until the first reply, nothing says how many devices each probe wakes. */
+const blindGapMs = 80;
+/** However busy the network, the next probe leaves within this. */
+const maxWaitMs = 1000;
 /** For all probes together: this is a customer's network. */
 const packetsPerSecond = 470;
 
@@ -19,15 +27,18 @@ export class Pace {
   /** Whole rounds of probes sent to the group. */
   rounds = 0;
 
-  private lastNewsMs = 0;
+  private lastNewsMs: number | undefined;
   private paidUntilMs = 0;
 
   /** `elapsedMs` gives the time since the scan began. */
-  constructor(readonly elapsedMs: () => number) {}
+  constructor(
+    readonly elapsedMs: () => number,
+    private readonly readsPerSecond = phoneReadsPerSecond,
+  ) {}
 
-  /** How long it is since a reply told us anything. */
+  /** How long it is since a reply told us anything; 0 until the first does. */
   quietMs() {
-    return this.elapsedMs() - this.lastNewsMs;
+    return this.elapsedMs() - (this.lastNewsMs ?? this.elapsedMs());
   }
 
   countReply(isNews: boolean) {
@@ -36,17 +47,35 @@ export class Pace {
       this.lastNewsMs = now;
     }
     // A device may answer only the last form of probe, so one round is never slowed.
-    const isQuiet = this.rounds > 0 && now - this.lastNewsMs > quietAfterMs;
-    const costMs = 1000 / (isQuiet ? quietRepliesPerSecond : repliesPerSecond);
+    const isQuiet = this.rounds > 0 && this.quietMs() > quietAfterMs;
+    const costMs = ((isQuiet ? quietSlowdown : 1) * 1000) / this.readsPerSecond;
     this.paidUntilMs = Math.min(
       Math.max(this.paidUntilMs, now) + costMs,
       now + maxBacklogMs,
     );
   }
 
-  /** How long a probe to the group must still wait. */
-  backlogMs() {
-    return Math.max(0, this.paidUntilMs - this.elapsedMs() - allowedBacklogMs);
+  /**
+   * Resolves when the next probe to the group may leave. Replies can lag far
+   * behind the last probe, so those that it is `expected` to draw count already.
+   */
+  async waitForTurn(gapMs: number, expected: number, signal: AbortSignal) {
+    const deadline = this.elapsedMs() + maxWaitMs;
+    const blindUntilMs = this.elapsedMs() + blindGapMs;
+    let waitMs = Math.max(gapMs, (1000 * expected) / this.readsPerSecond);
+    let isBusy = true;
+    while (isBusy && this.elapsedMs() < deadline && !signal.aborted) {
+      const dueMs = this.elapsedMs() + waitMs;
+      await sleep(Math.min(waitMs, maxWaitMs), signal);
+      waitMs = gapMs;
+      const now = this.elapsedMs();
+      isBusy =
+        this.paidUntilMs > now + allowedBacklogMs ||
+        (this.lastNewsMs === undefined && now < blindUntilMs) ||
+        // On a phone, timers queue behind unread replies, so a late one shows
+        // a backlog that has not been counted yet.
+        now > dueMs + maxLateMs;
+    }
   }
 
   /** How many packets the sweep may send now. */

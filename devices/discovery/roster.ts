@@ -12,6 +12,9 @@ const maxSightings = 4 * limits.devicesPerScan;
 /** Stops one device whose reply keeps changing from filling the roster. */
 const maxVariants = 12;
 
+/** Rows are built a few at a time, so that no one step holds the thread. */
+const rebuildBatch = 32;
+
 /** The sightings that share a MAC, or one identity that has none. */
 interface Family {
   variants: Map<string, Heard[]>;
@@ -58,7 +61,7 @@ export class Roster {
   private readonly changedFamilies = new Set<Family>();
   private readonly changedAddresses = new Set<Address>();
   private sightings = 0;
-  private rows: Device[] = [];
+  private rows: Device[] | undefined = [];
 
   /** True if it is news. */
   add(sighting: Sighting, atMs: number) {
@@ -80,7 +83,9 @@ export class Roster {
     }
     family.variants.set(identity, [...variants, {...sighting, atMs, rank}]);
     this.families.set(name, family);
-    this.changedFamilies.add(family);
+    if (this.changedFamilies.add(family).size >= rebuildBatch) {
+      this.rebuild();
+    }
     return true;
   }
 
@@ -91,26 +96,29 @@ export class Roster {
 
   /** In numeric IP order. The list, and each row, is the same object until it changes. */
   list(): Device[] {
+    this.rebuild();
+    this.rows ??= this.withinLimit(
+      [...this.addresses.values()]
+        .sort((a, b) => a.order - b.order)
+        .flatMap(({rows}) => rows),
+    );
+    return this.rows;
+  }
+
+  private rebuild() {
+    const groupsBeside = (group: Group) =>
+      this.touch(group.members[0].ip).groups;
     for (const family of this.changedFamilies) {
-      const groupsBeside = (group: Group) =>
-        this.touch(group.members[0].ip).groups;
       family.groups.forEach(group => groupsBeside(group).delete(group));
       family.groups = groupsOf(family);
       family.groups.forEach(group => groupsBeside(group).add(group));
     }
-    this.changedFamilies.clear();
-    if (this.changedAddresses.size > 0) {
-      this.changedAddresses.forEach(address => {
-        address.rows = rowsAt(address);
-      });
-      this.changedAddresses.clear();
-      this.rows = this.withinLimit(
-        [...this.addresses.values()]
-          .sort((a, b) => a.order - b.order)
-          .flatMap(({rows}) => rows),
-      );
+    for (const address of this.changedAddresses) {
+      address.rows = rowsAt(address);
+      this.rows = undefined;
     }
-    return this.rows;
+    this.changedFamilies.clear();
+    this.changedAddresses.clear();
   }
 
   private touch(ip: string) {

@@ -11,8 +11,6 @@ import {wireProtocols} from './wireProtocols';
 /** A round is spread over this long, so that one burst of noise cannot take it all. */
 const roundMs = 240;
 const maxRestMs = 1500;
-/** However busy the network, the next probe leaves within this. */
-const maxWaitMs = 1000;
 
 const openChannel = async (
   {sockets, tallies}: ScanContext,
@@ -47,7 +45,7 @@ const interleave = (protocols: readonly Protocol[]) =>
 export const probeInRounds = async (
   context: ScanContext,
 ): Promise<ScanNotice[]> => {
-  const {protocols, networks, pace, sockets, signal, tallies} = context;
+  const {protocols, networks, pace, inbox, sockets, signal, tallies} = context;
   const channels = await Promise.all(
     networks.flatMap(network =>
       protocols.map(protocol => openChannel(context, protocol, network)),
@@ -81,25 +79,23 @@ export const probeInRounds = async (
     }
   };
 
-  const waitForTurn = async () => {
-    const deadline = pace.elapsedMs() + maxWaitMs;
-    await sleep(roundMs / round.length, signal);
-    while (pace.backlogMs() > 0 && pace.elapsedMs() < deadline && !isOver()) {
-      await sleep(Math.ceil(Math.min(pace.backlogMs(), 100)), signal);
-    }
-  };
-
   while (!isOver()) {
     for (const step of round) {
       if (!isOver()) {
         send(step);
-        await waitForTurn();
+        await pace.waitForTurn(
+          roundMs / round.length,
+          inbox.addressesHeard(step.protocol),
+          signal,
+        );
       }
     }
     pace.rounds++;
     // Rounds thin out while they add nothing, but never stop: the device that
     // is still missing is the one behind the worst loss.
-    await sleep(Math.min(pace.quietMs() / 3, maxRestMs), signal);
+    if (!isOver()) {
+      await sleep(Math.min(pace.quietMs() / 3, maxRestMs), signal);
+    }
   }
 
   const busy = protocols.filter(protocol =>

@@ -75,12 +75,18 @@ export const rowOf = (
   };
 };
 
+const contested = new WeakMap<Group, Device>();
+
 /** The rows of devices that share one IP, each marked. */
 export const contestedRows = (groups: Group<Heard>[]): Device[] => {
-  const rows = groups.map(group => rowOf(group));
-  const withMac = rows.filter(({mac}) => mac).length;
-  return rows.map(row => ({
-    ...row,
-    duplicateIp: row.mac && withMac > 1 ? 'certain' : 'probable',
-  }));
+  const withMac = groups.filter(({members}) => firstKnown(members, 'mac'));
+  return groups.map(group => {
+    // A flood can put thousands on one IP, so no row is built twice.
+    const row = contested.get(group) ?? rowOf(group);
+    const duplicateIp = row.mac && withMac.length > 1 ? 'certain' : 'probable';
+    const marked: Device =
+      row.duplicateIp === duplicateIp ? row : {...row, duplicateIp};
+    contested.set(group, marked);
+    return marked;
+  });
 };

@@ -74,7 +74,10 @@ const scanNetwork = async (
     options.signal,
   );
   const startMs = platform.clock.monotonicMs();
-  const pace = new Pace(() => platform.clock.monotonicMs() - startMs);
+  const pace = new Pace(
+    () => platform.clock.monotonicMs() - startMs,
+    platform.udp.readsPerSecond,
+  );
   const roster = new Roster();
   const inbox = new Inbox(protocols, roster, pace);
   const sockets = new ScanSockets(

@@ -8,8 +8,14 @@ import {wireProtocols} from './wireProtocols';
 const tickMs = 20;
 const maxPacketsPerTick = 24;
 /** Every empty address also costs the network three ARP broadcasts. */
-const maxAddressesPerTick = 6;
-const minRestMs = 300;
+const maxAddressesPerTick = 5;
+/** The least rest after a pass; it grows by as much with each. */
+const restMs = 150;
+/**
+ * Past this many devices, probes to the group are few and the sweep must find
+ * the stragglers, so it asks only addresses that have said nothing at all.
+ */
+const largeSite = 128;
 
 // A datagram to an empty address stays in its socket's send buffer for the
 // 3 s that ARP takes to give up, and a full buffer blocks. So the addresses
@@ -46,17 +52,25 @@ export const sweep = async (
     while (next < addresses.length && !isOver()) {
       const packetLimit =
         pace.packets + Math.min(pace.packetAllowance(), maxPacketsPerTick);
-      const addressLimit = Math.min(
-        addresses.length,
-        next + maxAddressesPerTick,
+      const isLargeSite = protocols.some(
+        protocol => inbox.addressesHeard(protocol) > largeSite,
       );
-      for (; next < addressLimit && pace.packets < packetLimit; next++) {
-        const address = addresses[next];
+      let asked = 0;
+      while (
+        next < addresses.length &&
+        asked < maxAddressesPerTick &&
+        pace.packets < packetLimit
+      ) {
         const lane = lanes[(next + pass) % lanes.length];
-        for (const {protocol, port, bytes} of probes) {
-          if (!inbox.hasAnswered(protocol, address)) {
-            sockets.send(lane, bytes, {address, port}, tallies[protocol]);
-          }
+        const address = addresses[next++];
+        const unanswered = probes.filter(
+          ({protocol}) => !inbox.hasAnswered(protocol, address),
+        );
+        if (unanswered.length >= (isLargeSite ? probes.length : 1)) {
+          asked++;
+          unanswered.forEach(({protocol, port, bytes}) =>
+            sockets.send(lane, bytes, {address, port}, tallies[protocol]),
+          );
         }
       }
       await sleep(tickMs, signal);
@@ -69,7 +83,7 @@ export const sweep = async (
     notices.push({kind: 'sweepUnfinished', swept, total: addresses.length});
   }
   for (let pass = 1; !isOver(); pass++) {
-    await sleep(Math.max(pace.quietMs() / 2, minRestMs), signal);
+    await sleep(Math.max(pace.quietMs() / 2, pass * restMs), signal);
     await sweepOnce(pass);
   }
   return notices;

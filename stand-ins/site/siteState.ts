@@ -21,6 +21,8 @@ export interface SiteState {
   loss?: number;
   /** Devices answer a probe at a random moment within this time. */
   replySpreadMs?: number;
+  /** Picks which datagrams are lost, and the reply times. */
+  seed?: number;
   /** UDP ports that another app holds. */
   busyPorts?: number[];
   /** Every datagram fails to leave with this, as when permission is denied. */

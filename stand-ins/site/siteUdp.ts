@@ -13,7 +13,7 @@ export const siteUdp = (
   sent: Sent[],
   sockets: Set<UdpOptions>,
 ): Udp => {
-  const random = seededRandom(1);
+  const random = seededRandom(state.seed ?? 1);
   const survives = () => random() >= (state.loss ?? 0);
 
   const listeners = (port: number) =>

@@ -1,4 +1,4 @@
-import {addressField, portField} from '../sighting';
+import {portField} from '../sighting';
 
 export interface ServiceAddress {
   tls: boolean;
@@ -30,6 +30,6 @@ export const bestServiceAddress = (
   sender: string,
 ): ServiceAddress | undefined => {
   const rank = ({tls, host}: ServiceAddress) =>
-    (tls ? 3 : 0) + (host === sender ? 0 : addressField(host) ? 1 : 2);
+    (tls ? 3 : 0) + (host === sender ? 0 : host.startsWith('[') ? 2 : 1);
   return [...addresses].sort((a, b) => rank(a) - rank(b))[0];
 };
