@@ -16,7 +16,11 @@ export const judgeChange = (
   wanted: WantedSettings,
   there: NetworkSettings,
 ): ChangeVerdict => {
-  const given = settingNames.filter(name => wanted[name] !== undefined);
+  // A device with no DHCP setting to read has none to change.
+  const hasDhcp = (before.dhcp ?? there.dhcp) !== undefined;
+  const given = settingNames.filter(
+    name => wanted[name] !== undefined && (name !== 'dhcp' || hasDhcp),
+  );
   const changes = given.filter(name => wanted[name] !== before[name]);
   const missed = given.some(
     name => there[name] !== undefined && there[name] !== wanted[name],

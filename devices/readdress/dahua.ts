@@ -10,7 +10,7 @@ import {dahuaFraming, dahuaSession} from './dahuaSession';
 import type {Dialect, Session} from './dialect';
 import {asTable} from './frames';
 import type {Table} from './frames';
-import {Stop} from './stop';
+import {ifThere, Stop} from './stop';
 
 /**
  * Likeliest first: a recorder has several ports, a bond shares the MAC of one,
@@ -43,11 +43,6 @@ export const dahua: Dialect = {
       asTable(
         asTable((await call('configManager.getConfig', {name})).params).table,
       );
-    // Some models have no web server, and their address can still be changed.
-    const getIfThere = (name: string) =>
-      get(name).catch((stop: Stop) =>
-        stop.reason === 'timeout' ? Promise.reject(stop) : undefined,
-      );
     const set = async (name: string, table: Table) => {
       const answer = await call('configManager.setConfig', {
         name,
@@ -63,8 +58,8 @@ export const dahua: Dialect = {
     return {
       async read(chosen) {
         const network = await get('Network');
-        const web = await getIfThere('Web');
-        const dvrip = await getIfThere('DVRIP');
+        const web = await ifThere(get('Web'));
+        const dvrip = await ifThere(get('DVRIP'));
         const interfaces = interfacesIn(network, chosen);
         if (interfaces.length === 0) {
           throw new Stop('unsupported');

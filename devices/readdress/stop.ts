@@ -29,6 +29,12 @@ export class Stop extends Error {
   }
 }
 
+/** For reading a table that some models lack: undefined if the device refuses or has none. */
+export const ifThere = <Value>(reading: Promise<Value>) =>
+  reading.catch((stop: Stop) =>
+    stop.reason === 'timeout' ? Promise.reject(stop) : undefined,
+  );
+
 /** After these, another try with the same login would feed the device's lockout. */
 export const isLoginRefusal = (stop?: Stop) =>
   stop?.reason === 'wrongPassword' ||

@@ -105,7 +105,10 @@ export const writeSettings = async (
           wanted[name] === undefined || wanted[name] === reading.settings[name],
       );
     const moves = names.includes('ip') && wanted.ip !== device.ip;
-    if (!moves && isAsWanted()) {
+    const lacksTable = names.every(
+      name => reading.settings[name] === undefined,
+    );
+    if (!moves && (isAsWanted() || lacksTable)) {
       continue;
     }
     Object.assign(changes, each(names, wanted));

@@ -8,7 +8,7 @@ import {
 } from '../discovery/sighting';
 import type {Dialect} from './dialect';
 import {asTable} from './frames';
-import {Stop} from './stop';
+import {ifThere, Stop} from './stop';
 import {xiongmaiFraming, xiongmaiSession} from './xiongmaiSession';
 
 const commonTable = 'NetWork.NetCommon';
@@ -41,10 +41,10 @@ export const xiongmai: Dialect = {
     return {
       async read() {
         const common = asTable(await get(commonTable));
-        const leases = await get(dhcpTable);
+        const leases = await ifThere(get(dhcpTable));
         const interfaces: unknown[] = Array.isArray(leases) ? leases : [];
         // The common table is the cable socket's. Wi-Fi keeps its own DHCP switch.
-        const wired = asTable(
+        const wired = objectField(
           interfaces.find(entry => objectField(entry)?.Interface === 'eth0'),
         );
         const mac = macField(common.MAC);
@@ -58,7 +58,7 @@ export const xiongmai: Dialect = {
             ip,
             mask: fromReversedHex(common.Submask),
             gateway: fromReversedHex(common.GateWay),
-            dhcp: flagField(wired.Enable),
+            dhcp: flagField(wired?.Enable),
             httpPort: portField(common.HttpPort),
             tcpPort: portField(common.TCPPort),
           },

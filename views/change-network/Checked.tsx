@@ -30,7 +30,7 @@ interface CheckedProps {
 /** What the device has after the writes. */
 export const Checked: FC<CheckedProps> = ({
   request: {device, wanted},
-  attempt: {stop, restartNeeded},
+  attempt: {before, stop, restartNeeded},
   check: {verdict, there, found},
   onLookAgain,
 }) => {
@@ -70,6 +70,9 @@ export const Checked: FC<CheckedProps> = ({
       {stop && !isDone && <StopNotice stop={stop} ip={device.ip} />}
       {found?.duplicateIp && (
         <Notice tone="error" text={t(messages.stillShared, {ip: found.ip})} />
+      )}
+      {isDone && (before?.dhcp ?? there.dhcp) === undefined && (
+        <Notice tone="warning" text={t(messages.dhcpUnknown)} />
       )}
       <SettingsTable
         first={{

@@ -47,6 +47,8 @@ export const messages = scopedMessages('changeNetwork', {
   kept: 'Unchanged',
   dhcpGoesOff:
     'DHCP will be off, so the device keeps this address until someone changes it.',
+  dhcpUnknown:
+    'The device did not say whether DHCP is on. Check in its web interface that it is off.',
   staysOnSubnet: 'The new address is on the phone’s subnet.',
   leavesSubnet:
     'The new address is outside the phone’s subnet ({subnet}). The phone may not reach the device again, nor undo this.',
