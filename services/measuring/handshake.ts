@@ -52,6 +52,9 @@ interface Series {
   onProgress?(done: number): void;
 }
 
+/** The screen redraws as a series starts, which would count in its first times. */
+const leadInMs = 200;
+
 /** Starts one handshake every `gapMs`, so that a silent one holds up no other. */
 export const timeSeries = (
   prober: Prober,
@@ -62,9 +65,7 @@ export const timeSeries = (
     const errors: unknown[] = [];
     let done = 0;
     for (const port of ports) {
-      if (handshakes.length > 0) {
-        await sleep(gapMs, signal);
-      }
+      await sleep(handshakes.length > 0 ? gapMs : leadInMs, signal);
       if (signal.aborted) {
         break;
       }

@@ -37,12 +37,9 @@ export const LinkFacts: FC<{reading: LinkReading}> = ({reading}) => {
           text={t(messages.noAnswer)}
         />
       )}
+      {reading.platform === 'ios' && <Notice text={t(messages.iosNotice)} />}
       <Facts facts={facts} missing="—" />
-      {reading.platform === 'ios' ? (
-        <Notice title={missing} text={t(messages.iosNotice)} />
-      ) : (
-        missing && <AppText kind="small">{missing}</AppText>
-      )}
+      {missing && <AppText kind="small">{missing}</AppText>}
     </Block>
   );
 };

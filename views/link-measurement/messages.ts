@@ -17,7 +17,7 @@ export const messages = scopedMessages('link', {
   'item.channel': 'channel',
   'item.linkRate': 'link rate',
   missing: 'Not measured: {items}',
-  separator: '{first}, {second}',
+  comma: ',',
   iosNotice:
     'iPhone and iPad do not show apps the Wi-Fi signal, channel, link rate or nearby networks. The score rests on latency, jitter and loss, so it is a range. Full scoring needs Android.',
   noAnswer:

@@ -12,5 +12,5 @@ export const missingText = (t: Translate, {missing}: LinkScore) =>
     : t(messages.missing, {
         items: missing
           .map(item => t(messages[`item.${item}`]))
-          .reduce((first, second) => t(messages.separator, {first, second})),
+          .join(`${t(messages.comma)} `),
       });
