@@ -213,7 +213,7 @@ export const es: Catalogue = {
   'company.logo.remove': 'Quitar logotipo',
   'company.name': 'Nombre de la empresa',
   'company.phone': 'Teléfono',
-  'company.title': 'Datos de la empresa',
+  'company.title': 'Empresa',
   'date.choose': 'Elegir fecha',
   'date.clear': 'Borrar',
   'device.advertisedHost': 'Dirección anunciada',

@@ -210,7 +210,7 @@ export const ru: Catalogue = {
   'company.logo.remove': 'Убрать логотип',
   'company.name': 'Название организации',
   'company.phone': 'Телефон',
-  'company.title': 'Реквизиты организации',
+  'company.title': 'Реквизиты',
   'date.choose': 'Выбрать дату',
   'date.clear': 'Очистить',
   'device.advertisedHost': 'Заявленный адрес',
@@ -315,7 +315,7 @@ export const ru: Catalogue = {
   'jobEditor.system': 'Планируемая система',
   'jobEditor.technician': 'Техник',
   'jobEditor.title.edit': 'Объект',
-  'jobEditor.title.new': 'Новый объект',
+  'jobEditor.title.new': 'Объект',
   'jobs.delete.failed.text':
     'Перезапустите приложение. Если объект остался в списке, удалите его снова.',
   'jobs.delete.failed.title': 'Удалено не всё',
