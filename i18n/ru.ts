@@ -1018,7 +1018,7 @@ export const ru: Catalogue = {
   'tools.name.PortChecker': 'Проверка портов',
   'tools.name.StorageCalculator': 'Расчёт архива',
   'tools.name.WarrantyLookup': 'Гарантия',
-  'tools.title': 'Инструменты',
+  'tools.title': 'Утилиты',
   'unit.firmware': 'Прошивка',
   'unit.fromNetwork': 'Из сети',
   'unit.ip': 'IP-адрес',
