@@ -14,6 +14,8 @@ export const ar: Catalogue = {
   'acceptance.check.remoteView': 'المشاهدة عن بُعد',
   'acceptance.check.training': 'تدريب العميل',
   'acceptance.check.view': 'مجال الرؤية',
+  'acceptance.checksHint':
+    'من دون نتيجة يُكتب في المحضر «لم يُفحص». اضغط النتيجة مرة أخرى لمسحها.',
   'acceptance.decision': 'قرار العميل',
   'acceptance.decision.clear': 'مسح النتيجة',
   'acceptance.defect.add': 'إضافة عيب',
@@ -34,7 +36,6 @@ export const ar: Catalogue = {
   'acceptance.outcome.withReservations': 'مقبول مع تحفظات',
   'acceptance.result.fail': 'غير مطابق',
   'acceptance.result.notApplicable': 'لا ينطبق',
-  'acceptance.result.notChecked': 'لم يُفحص',
   'acceptance.result.pass': 'مطابق',
   'acceptance.systemChecks': 'فحوص النظام',
   'acceptance.title': 'الفحوص والنتيجة',
@@ -433,7 +434,7 @@ export const ar: Catalogue = {
   'linking.question': 'هل تريد الربط بالموضع {position}؟',
   'linking.remaining':
     '{count, plural, one {بقي موضع واحد} two {بقي موضعان} few {بقيت # مواضع} many {بقي # موضعًا} other {بقي # موضع}}',
-  'linking.skip': 'تخطٍّ',
+  'linking.skip': 'تخطي',
   'linking.title': 'ربط الأجهزة',
   'linking.undo': 'تراجع',
   'measuring.again': 'إعادة القياس',
@@ -644,6 +645,7 @@ export const ar: Catalogue = {
   'positionHandover.linkedAt': 'وقت الربط',
   'positionHandover.next': 'التالي',
   'positionHandover.open': 'لم يُربط أي جهاز بعد.',
+  'positionHandover.photos': 'صور بعد التركيب',
   'positionHandover.planned': 'الطراز المخطط له',
   'positionHandover.reason': 'السبب',
   'positionHandover.replace': 'استبدال',
@@ -1018,6 +1020,7 @@ export const ar: Catalogue = {
   'unit.picker.noMatch': 'لا يوجد جهاز مطابق',
   'unit.picker.search': 'ابحث بعنوان IP أو الطراز أو الرقم أو MAC',
   'unit.picker.title': 'اختر جهازًا',
+  'unit.picker.waiting': 'في انتظار الرقم التسلسلي…',
   'unit.scanLabel': 'مسح الملصق',
   'unit.serial': 'الرقم التسلسلي',
   'unit.silence':

@@ -12,6 +12,8 @@ export const en = {
   'acceptance.check.remoteView': 'Remote view works',
   'acceptance.check.training': 'Customer trained',
   'acceptance.check.view': 'View',
+  'acceptance.checksHint':
+    'With no result, the record says “Not checked”. Tap a result again to clear it.',
   'acceptance.decision': 'The customer’s decision',
   'acceptance.decision.clear': 'Clear the outcome',
   'acceptance.defect.add': 'Add defect',
@@ -32,7 +34,6 @@ export const en = {
   'acceptance.outcome.withReservations': 'Accepted with reservations',
   'acceptance.result.fail': 'Fail',
   'acceptance.result.notApplicable': 'Not applicable',
-  'acceptance.result.notChecked': 'Not checked',
   'acceptance.result.pass': 'Pass',
   'acceptance.systemChecks': 'System checks',
   'acceptance.title': 'Checks and outcome',
@@ -648,6 +649,7 @@ export const en = {
   'positionHandover.linkedAt': 'Linked',
   'positionHandover.next': 'Next',
   'positionHandover.open': 'No device is linked yet.',
+  'positionHandover.photos': 'Photos as installed',
   'positionHandover.planned': 'Planned model',
   'positionHandover.reason': 'Reason',
   'positionHandover.replace': 'Replace',
@@ -1032,6 +1034,7 @@ export const en = {
   'unit.picker.noMatch': 'No device matches',
   'unit.picker.search': 'Search IP, model, serial or MAC',
   'unit.picker.title': 'Pick a device',
+  'unit.picker.waiting': 'Waiting for its serial…',
   'unit.scanLabel': 'Scan label',
   'unit.serial': 'Serial number',
   'unit.silence':

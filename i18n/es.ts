@@ -14,6 +14,8 @@ export const es: Catalogue = {
   'acceptance.check.remoteView': 'La vista remota funciona',
   'acceptance.check.training': 'Formación al cliente',
   'acceptance.check.view': 'Encuadre',
+  'acceptance.checksHint':
+    'Sin resultado, el acta dice «Sin comprobar». Toque de nuevo un resultado para borrarlo.',
   'acceptance.decision': 'Decisión del cliente',
   'acceptance.decision.clear': 'Borrar el resultado',
   'acceptance.defect.add': 'Añadir defecto',
@@ -34,7 +36,6 @@ export const es: Catalogue = {
   'acceptance.outcome.withReservations': 'Aceptado con reservas',
   'acceptance.result.fail': 'No conforme',
   'acceptance.result.notApplicable': 'No aplica',
-  'acceptance.result.notChecked': 'Sin comprobar',
   'acceptance.result.pass': 'Conforme',
   'acceptance.systemChecks': 'Comprobaciones del sistema',
   'acceptance.title': 'Comprobaciones y resultado',
@@ -668,6 +669,7 @@ export const es: Catalogue = {
   'positionHandover.linkedAt': 'Vinculado',
   'positionHandover.next': 'Siguiente',
   'positionHandover.open': 'Aún no hay ningún dispositivo vinculado.',
+  'positionHandover.photos': 'Fotos de la instalación',
   'positionHandover.planned': 'Modelo previsto',
   'positionHandover.reason': 'Motivo',
   'positionHandover.replace': 'Sustituir',
@@ -1055,6 +1057,7 @@ export const es: Catalogue = {
   'unit.picker.noMatch': 'Ningún dispositivo coincide',
   'unit.picker.search': 'Buscar IP, modelo, serie o MAC',
   'unit.picker.title': 'Elija un dispositivo',
+  'unit.picker.waiting': 'Esperando el número de serie…',
   'unit.scanLabel': 'Escanear etiqueta',
   'unit.serial': 'Número de serie',
   'unit.silence':

@@ -14,6 +14,8 @@ export const ru: Catalogue = {
   'acceptance.check.remoteView': 'Удалённый просмотр работает',
   'acceptance.check.training': 'Заказчик обучен',
   'acceptance.check.view': 'Обзор',
+  'acceptance.checksHint':
+    'Без результата в акте будет «Не проверено». Чтобы сбросить результат, нажмите его ещё раз.',
   'acceptance.decision': 'Решение заказчика',
   'acceptance.decision.clear': 'Сбросить итог',
   'acceptance.defect.add': 'Добавить замечание',
@@ -34,7 +36,6 @@ export const ru: Catalogue = {
   'acceptance.outcome.withReservations': 'Принято с замечаниями',
   'acceptance.result.fail': 'Не норма',
   'acceptance.result.notApplicable': 'Неприменимо',
-  'acceptance.result.notChecked': 'Не проверено',
   'acceptance.result.pass': 'Норма',
   'acceptance.systemChecks': 'Проверка системы',
   'acceptance.title': 'Проверки и итог',
@@ -240,7 +241,7 @@ export const ru: Catalogue = {
   'equipment.empty.text':
     'Добавьте регистратор, его диски и коммутаторы, чтобы они попали в акт.',
   'equipment.empty.title': 'Оборудование не указано',
-  'equipment.form': 'Оборудование',
+  'equipment.form': 'Устройство',
   'equipment.kind': 'Тип',
   'equipment.notes': 'Заметки',
   'equipment.question': 'Сохранить это оборудование?',
@@ -658,6 +659,7 @@ export const ru: Catalogue = {
   'positionHandover.linkedAt': 'Привязано',
   'positionHandover.next': 'Далее',
   'positionHandover.open': 'Устройство ещё не привязано.',
+  'positionHandover.photos': 'Фото после монтажа',
   'positionHandover.planned': 'Модель по плану',
   'positionHandover.reason': 'Причина',
   'positionHandover.replace': 'Заменить',
@@ -1045,6 +1047,7 @@ export const ru: Catalogue = {
   'unit.picker.noMatch': 'Нет подходящих устройств',
   'unit.picker.search': 'Поиск по IP, модели, номеру, MAC',
   'unit.picker.title': 'Выберите устройство',
+  'unit.picker.waiting': 'Ждём серийный номер…',
   'unit.scanLabel': 'Сканировать этикетку',
   'unit.serial': 'Серийный номер',
   'unit.silence':

@@ -14,6 +14,8 @@ export const tr: Catalogue = {
   'acceptance.check.remoteView': 'Uzaktan izleme çalışıyor',
   'acceptance.check.training': 'Müşteriye eğitim verildi',
   'acceptance.check.view': 'Görüş açısı',
+  'acceptance.checksHint':
+    'Sonuç seçilmezse tutanakta “Kontrol edilmedi” yazar. Silmek için sonuca yeniden dokunun.',
   'acceptance.decision': 'Müşterinin kararı',
   'acceptance.decision.clear': 'Sonucu temizle',
   'acceptance.defect.add': 'Eksik ekle',
@@ -34,7 +36,6 @@ export const tr: Catalogue = {
   'acceptance.outcome.withReservations': 'Şartlı kabul',
   'acceptance.result.fail': 'Uygun değil',
   'acceptance.result.notApplicable': 'Uygulanmaz',
-  'acceptance.result.notChecked': 'Kontrol edilmedi',
   'acceptance.result.pass': 'Uygun',
   'acceptance.systemChecks': 'Sistem kontrolleri',
   'acceptance.title': 'Kontroller ve sonuç',
@@ -656,6 +657,7 @@ export const tr: Catalogue = {
   'positionHandover.linkedAt': 'Eşlenme zamanı',
   'positionHandover.next': 'Sonraki',
   'positionHandover.open': 'Henüz cihaz eşlenmedi.',
+  'positionHandover.photos': 'Kurulum fotoğrafları',
   'positionHandover.planned': 'Planlanan model',
   'positionHandover.reason': 'Neden',
   'positionHandover.replace': 'Değiştir',
@@ -1038,6 +1040,7 @@ export const tr: Catalogue = {
   'unit.picker.noMatch': 'Eşleşen cihaz yok',
   'unit.picker.search': 'IP, model, seri no veya MAC ara',
   'unit.picker.title': 'Cihaz seçin',
+  'unit.picker.waiting': 'Seri numarası bekleniyor…',
   'unit.scanLabel': 'Etiketi tara',
   'unit.serial': 'Seri numarası',
   'unit.silence':
