@@ -32,12 +32,8 @@ const preferencesSchema = v.partial(
   }),
 );
 
-const readPreferences = async (keyValues: KeyValues) => {
-  const text = await keyValues.getItem(storedKey);
-  if (text === null) {
-    return undefined;
-  }
-  const storage = {...keyValues, getItem: async () => text};
+const parsePreferences = async (text: string) => {
+  const storage = {getItem: async () => text, setItem() {}, removeItem() {}};
   const stored = (await getStoredState({key, storage}).catch(() => {
     throw new StoredDataError('damaged');
   })) as NonNullable<PersistedState>;
@@ -65,7 +61,8 @@ export const createPreferenceStorage = (keyValues: KeyValues) => {
   const readUntilReadable = async () => {
     for (;;) {
       try {
-        const stored = await readPreferences(keyValues);
+        const text = await keyValues.getItem(storedKey);
+        const stored = text === null ? undefined : await parsePreferences(text);
         report();
         return stored;
       } catch (error) {
@@ -76,21 +73,22 @@ export const createPreferenceStorage = (keyValues: KeyValues) => {
     }
   };
 
-  const write = (text: string) => {
+  /** Stores nothing that the next launch could not read back. */
+  const write = async (text: string) => {
     unsaved = text;
-    const writing =
-      text.length > maxLength
-        ? Promise.reject(new RangeError('too large to store'))
-        : keyValues.setItem(storedKey, text);
-    return writing.then(
-      () => {
-        if (unsaved === text) {
-          unsaved = undefined;
-          report();
-        }
-      },
-      () => void report('notSaved'),
-    );
+    try {
+      await parsePreferences(text);
+      if (text.length > maxLength) {
+        throw new RangeError('The preferences are too large to store.');
+      }
+      await keyValues.setItem(storedKey, text);
+      if (unsaved === text) {
+        unsaved = undefined;
+        report();
+      }
+    } catch {
+      report('notSaved');
+    }
   };
 
   /** Writes whatever is waiting or failed before; resolves to whether all is stored. */

@@ -52,7 +52,7 @@ export const CompanyForm: FC = () => {
   });
 
   const {logoUri} = form.values;
-  const setLogo = (uri: string) => form.setFieldValue('logoUri', uri);
+  const setLogo = (uri: string) => void form.setFieldValue('logoUri', uri);
   const choose = () =>
     navigation.push('LibraryPicker', {
       onPick: uri => dispatch(importLogo(uri)).then(setLogo),

@@ -1,6 +1,5 @@
 import {memo} from 'react';
 import {Badge} from '../../components/Badge';
-import {Inline} from '../../components/layout';
 import {SwipeRow} from '../../components/SwipeRow';
 import type {LinkReading, Point} from '../../domain/job';
 import {leftToRight} from '../../domain/language';
@@ -36,19 +35,15 @@ export const PointRow = memo(
         onPress={() =>
           navigation.push('PointEditor', {jobId, pointId: point.id})
         }
-        onDelete={askToDelete}>
-        <VerdictBadge point={point} reading={reading} />
-        {point.leftOutReason !== undefined ? (
-          <Inline>
+        onDelete={askToDelete}
+        trailing={
+          point.leftOutReason !== undefined ? (
             <Badge label={t(messages.leftOut)} />
-          </Inline>
-        ) : (
-          installed && (
-            <Inline>
-              <Badge tone="good" label={t(messages.installed)} />
-            </Inline>
+          ) : (
+            installed && <Badge tone="good" label={t(messages.installed)} />
           )
-        )}
+        }>
+        <VerdictBadge point={point} reading={reading} />
       </SwipeRow>
     );
   },
