@@ -52,7 +52,8 @@ export class OpenQuestions {
           if (details) {
             this.roster.addDetails(ip, details);
           }
-          onAnswer();
+          // A timer, or questions that fail at once would hold the thread in one long run.
+          setTimeout(onAnswer, 0);
         });
       }
     }

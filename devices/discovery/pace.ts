@@ -9,8 +9,12 @@ const allowedBacklogMs = 10;
 const maxBacklogMs = 1500;
 /** Timers follow the screen's frames, so this much is no sign of load. */
 const maxLateMs = 25;
-/** Until the first reply, nothing says how many devices each probe wakes. */
-const blindGapMs = 80;
+/**
+ * Until the first reply, nothing says how many devices each probe wakes. So
+ * probes slow down through the first second, in which most replies are due.
+ */
+const blindGapMs = (elapsedMs: number) =>
+  elapsedMs < 1000 ? 60 + elapsedMs / 2 : 80;
 /** However busy the network, the next probe leaves within this. */
 const maxWaitMs = 1000;
 /** For all probes together: this is a customer's network. */
@@ -61,7 +65,7 @@ export class Pace {
    */
   async waitForTurn(gapMs: number, expected: number, signal: AbortSignal) {
     const deadline = this.elapsedMs() + maxWaitMs;
-    const blindUntilMs = this.elapsedMs() + blindGapMs;
+    const blindUntilMs = this.elapsedMs() + blindGapMs(this.elapsedMs());
     let waitMs = Math.max(gapMs, (1000 * expected) / this.readsPerSecond);
     let isBusy = true;
     while (isBusy && this.elapsedMs() < deadline && !signal.aborted) {
