@@ -864,7 +864,7 @@ export const en = {
   'settings.company.unset': 'Printed at the head of your reports',
   'settings.data.header': 'Your data',
   'settings.data.kept':
-    'Jobs, photos, customer details and device passwords stay on this phone. There is no account and no server copy, and they are left out of backups. A PDF that you share is the only copy: if the phone is lost or the app removed, the rest is gone.',
+    'Jobs, photos, customer details and device passwords stay on this phone. There is no account and no server copy, and they are left out of backups. A PDF that you share is the only copy: if the phone is lost or the app removed, your jobs are gone.',
   'settings.data.network':
     'The internet is used only for the speed test, the WAN IP lookup, the port check and the warranty lookup, each when you start it.',
   'settings.display.header': 'Display',

@@ -887,7 +887,7 @@ export const es: Catalogue = {
   'settings.company.unset': 'Se imprimen en la cabecera de sus informes',
   'settings.data.header': 'Sus datos',
   'settings.data.kept':
-    'Los trabajos, las fotos, los datos de clientes y las contraseñas se quedan en este teléfono. No hay cuenta ni copia en un servidor, y no entran en las copias de seguridad. El PDF que comparta es la única copia: si pierde el teléfono o borra la aplicación, lo demás se pierde.',
+    'Los trabajos, las fotos, los datos de clientes y las contraseñas se quedan en este teléfono. No hay cuenta ni copia en un servidor, y no entran en las copias de seguridad. El PDF que comparta es la única copia: si pierde el teléfono o borra la aplicación, sus trabajos se pierden.',
   'settings.data.network':
     'Internet solo se usa para la prueba de velocidad, la consulta de la IP WAN, la comprobación de puertos y la consulta de garantía, cuando usted las inicia.',
   'settings.display.header': 'Pantalla',

@@ -873,7 +873,7 @@ export const tr: Catalogue = {
   'settings.company.unset': 'Raporlarınızın başına yazılır',
   'settings.data.header': 'Verileriniz',
   'settings.data.kept':
-    'İşler, fotoğraflar, müşteri bilgileri ve cihaz parolaları bu telefonda kalır. Hesap ve sunucu kopyası yoktur, yedeklere de girmez. Paylaştığınız PDF tek kopyadır: telefon kaybolur veya uygulama silinirse gerisi gider.',
+    'İşler, fotoğraflar, müşteri bilgileri ve cihaz parolaları bu telefonda kalır. Hesap ve sunucu kopyası yoktur, yedeklere de girmez. Paylaştığınız PDF tek kopyadır: telefon kaybolur veya uygulama silinirse işleriniz gider.',
   'settings.data.network':
     'İnternet yalnızca hız testi, WAN IP sorgusu, port denetimi ve garanti sorgusu için, siz başlattığınızda kullanılır.',
   'settings.display.header': 'Görünüm',
