@@ -52,12 +52,12 @@ test('backing out on iOS is false, and a failure rejects', async () => {
   await expect(sharing.save(file)).rejects.toThrow('activityError');
 });
 
-test('Android saves through the file picker, and counts an opened sheet as shared', async () => {
+test('Android saves through the file picker, and does not count a closed sheet as shared', async () => {
   runAs('android');
   const {sharing} = await setUp();
   sheet.open.mockResolvedValueOnce({success: false, message: 'CANCELED'});
 
-  expect(await sharing.share(file)).toBe(true);
+  expect(await sharing.share(file)).toBe(false);
   expect(await sharing.save(file)).toBe(true);
   expect(saver.save).toHaveBeenCalledWith(
     file.path,

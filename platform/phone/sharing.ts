@@ -29,9 +29,8 @@ export const createPhoneSharing = (files: Files): Sharing => {
   };
 
   return {
-    // Android reports most completed shares as cancelled.
-    share: async file =>
-      (await openSheet(file, false)) || Platform.OS === 'android',
+    // On Android, true means that an app was chosen to receive the file.
+    share: file => openSheet(file, false),
     async save(file) {
       if (Platform.OS === 'android') {
         const {default: Saver} =
