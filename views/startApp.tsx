@@ -4,7 +4,10 @@ import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Navigation} from 'react-native-navigation';
 import type {NavigationFunctionComponent} from 'react-native-navigation';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {DialogHost} from '../components/dialogs';
 import {createDeviceLink} from '../devices/deviceLink';
@@ -47,7 +50,7 @@ const Surroundings: FC<PropsWithChildren> = ({children}) => {
     <RawIntlProvider value={intlFor(language)}>
       <GestureHandlerRootView
         style={[styles.root, {direction, backgroundColor}]}>
-        <SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <DialogHost>
             <FaultBoundary>{children}</FaultBoundary>
           </DialogHost>

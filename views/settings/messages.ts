@@ -39,7 +39,7 @@ export const messages = scopedMessages('settings', {
     'You will be asked for each one again. The devices keep their passwords.',
   'data.header': 'Your data',
   'data.kept':
-    'Jobs, photos, customer details and device passwords stay on this phone. There is no account and no server copy, and they are left out of backups. A PDF that you share is the only copy: if the phone is lost or the app removed, the rest is gone.',
+    'Jobs, photos, customer details and device passwords stay on this phone. There is no account and no server copy, and they are left out of backups. A PDF that you share is the only copy: if the phone is lost or the app removed, your jobs are gone.',
   'data.network':
     'The internet is used only for the speed test, the WAN IP lookup, the port check and the warranty lookup, each when you start it.',
   'about.header': 'About',
