@@ -33,14 +33,14 @@ describe.each(['ios', 'android'])('in Chromium as %s', os => {
 });
 
 test('the slider is dragged from end to end, and moves after a step', async () => {
-  const {page, press, shown, errors} = await demo.open();
+  const {page, press, tab, shown, errors} = await demo.open();
   const slider = shown.getByRole('slider');
   const seconds = async () => {
     await page.waitForTimeout(400);
     return Number(await slider.getAttribute('aria-valuenow'));
   };
   const {x, y, width, height} = await slider.boundingBox();
-  const xAt = value => x + 12 + ((width - 24) * (value - 2.5)) / 27.5;
+  const xAt = value => x + 12 + ((width - 24) * (value - 3)) / 27;
   const drag = async to => {
     await page.mouse.move(xAt(await seconds()), y + height / 2);
     await page.mouse.down();
@@ -56,6 +56,9 @@ test('the slider is dragged from end to end, and moves after a step', async () =
   const dragged = await drag(20);
   expect(dragged).toBeGreaterThan(15);
   await page.setViewportSize({width: 320, height: 700});
+  await tab('settings');
+  await page.waitForTimeout(400);
+  await tab('scanner');
   expect(await seconds()).toBe(dragged);
   expect(errors).toEqual([]);
 });

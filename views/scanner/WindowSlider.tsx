@@ -12,8 +12,6 @@ import {windowChosen} from '../../store/scanOptions';
 import {IconButton} from './IconButton';
 import {messages} from './messages';
 
-/** The slider reports no move away from the very start of its track, so the thumb rests short of it. */
-const trackStart = scanWindow.min - 0.5;
 const steps = [{name: 'increment'}, {name: 'decrement'}];
 
 export const WindowSlider: FC = () => {
@@ -26,16 +24,14 @@ export const WindowSlider: FC = () => {
     [dispatch],
   );
 
-  // A new `value` makes the slider drop the user's next change, and a new width
-  // sends it back to that value. So it is mounted afresh to move its thumb.
+  // A new `value` makes the slider drop the user's next change, so it is
+  // mounted afresh to move its thumb.
   const [placed, setPlaced] = useState({times: 0, value: seconds});
-  const place = (value: number) =>
-    setPlaced(({times}) => ({times: times + 1, value}));
   const step = (by: number) => {
     const value = seconds + by;
     if (value >= scanWindow.min && value <= scanWindow.max) {
       choose(value);
-      place(value);
+      setPlaced({times: placed.times + 1, value});
     }
   };
 
@@ -67,17 +63,16 @@ export const WindowSlider: FC = () => {
             onAccessibilityAction={({nativeEvent}) =>
               step(nativeEvent.actionName === 'increment' ? 1 : -1)
             }
-            onLayout={() => place(seconds)}
             style={styles.slider}>
             <Slider
               key={placed.times}
               accessible={false}
               value={placed.value}
-              minimumValue={trackStart}
+              step={1}
+              minimumValue={scanWindow.min}
               maximumValue={scanWindow.max}
               throttleTime={50}
               onValueChange={choose}
-              onSeekEnd={() => seconds === scanWindow.min && place(seconds)}
               minimumTrackTintColor={colours.link}
               maximumTrackTintColor={colours.border}
               thumbTintColor={colours.link}
