@@ -9,7 +9,7 @@ import type {
 import {changesBetween} from '../devices/list/changes';
 import type {Changes, ScanRecord} from '../devices/list/changes';
 import type {Reach} from '../devices/list/reach';
-import {withDetails, withRow} from '../devices/list/rows';
+import {isTwin, withDetails, withRow} from '../devices/list/rows';
 import {protocols as allProtocols} from '../domain/device';
 import type {Device, DeviceDetails} from '../domain/device';
 import {inTurn, stopTurn} from './scanTurns';
@@ -186,7 +186,11 @@ export const rescanDevice =
             signal: stop,
           })
           .catch(() => nothing('failed'));
-        const {devices, network, end} = result;
+        const {network, end} = result;
+        const {rows} = getState().scanner;
+        const devices = result.devices.filter(
+          found => !isTwin(found, device, rows),
+        );
         // A scan cut short may have heard only some of the device's protocols.
         if (devices.length !== 1 || !network || end !== 'completed') {
           return {...result, devices: []};

@@ -11,7 +11,7 @@ export type Question =
   | 'GetNetworkProtocols';
 
 /** One kind or the other, never both. */
-export type Credentials = {authorization: string} | {security: string};
+export type LoginProof = {authorization: string} | {security: string};
 
 export interface Reply {
   /** The response element, if the device answered the question. */
@@ -23,7 +23,7 @@ export interface Reply {
 export interface DeviceService {
   path: string;
   /** Rejects with a NetworkError. */
-  ask(question: Question, credentials?: Credentials): Promise<Reply>;
+  ask(question: Question, credentials?: LoginProof): Promise<Reply>;
 }
 
 const wsdl = 'http://www.onvif.org/ver10/device/wsdl';

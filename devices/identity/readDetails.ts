@@ -7,7 +7,7 @@ import {faultOf} from '../../platform/networkError';
 import type {Platform} from '../../platform/platform';
 import {deviceTimeIn, gatherDetails} from './answers';
 import {deviceService} from './deviceService';
-import type {Credentials, DeviceService, Question} from './deviceService';
+import type {LoginProof, DeviceService, Question} from './deviceService';
 import {digestAuthorization, readChallenge} from './httpDigest';
 import {usernameToken} from './usernameToken';
 
@@ -45,7 +45,7 @@ const signIn = async (
 ): Promise<ReadResult> => {
   const deviceNow = await deviceClock(service, clock);
   // Never Basic, which would give the password away.
-  const credentialsFor = (header?: string): Credentials => {
+  const credentialsFor = (header?: string): LoginProof => {
     const challenge = readChallenge(header);
     const nonce = randomBytes(16);
     return challenge

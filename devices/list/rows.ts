@@ -33,6 +33,11 @@ export const isSameUnit = (a: Device, b: Device) => {
   );
 };
 
+/** Whether `found` is another listed unit, which only shares an endpoint with `sought`. */
+export const isTwin = (found: Device, sought: Device, rows: Device[]) =>
+  rows.some(({key}) => key === sought.key) &&
+  rows.some(row => row.key !== sought.key && isSameUnit(row, found));
+
 const duplicateAmong = (row: Device, rows: Device[]): Device['duplicateIp'] => {
   const others = rows.filter(other => other !== row && other.ip === row.ip);
   if (others.length === 0 || row.ip === noAddress) {

@@ -151,3 +151,14 @@ test('a device with no MAC is followed too, and a silent one keeps its details',
   see(/did not list this device/);
   expect(fact('IP address')).toBe('192.168.1.42');
 });
+
+test('a rescan does not take another unit with the same endpoint for a silent one', async () => {
+  const first = makeDevice('axis', '192.168.1.41');
+  const twin = {...first, ip: '192.168.1.42'};
+  const {site} = await open([first, twin]);
+  site.state.devices = [twin];
+  await press('Rescan this device');
+  await until(/did not answer/);
+  await back();
+  see(/^2 devices/);
+});

@@ -11,8 +11,8 @@ import {messages} from './messages';
 
 const usualTips = ['power', 'guest', 'poe', 'onvif', 'vlan'] as const;
 
-/** What to try when a scan ran to its end and nothing answered. */
-export const EmptyTips: FC = () => {
+/** What to try when the list is empty. A `hindered` scan does not show that nothing is there. */
+export const EmptyTips: FC<{hindered: boolean}> = ({hindered}) => {
   const t = useTranslate();
   const {os} = useApp().platform.system;
   const chosen = useAppSelector(state => state.scanOptions.protocols);
@@ -23,7 +23,7 @@ export const EmptyTips: FC = () => {
     ...usualTips,
   ];
   return (
-    <Block header={t(messages['empty.title'])}>
+    <Block header={t(messages[hindered ? 'empty.hindered' : 'empty.title'])}>
       {tips.map(tip => (
         <View key={tip} style={styles.tip}>
           <AppText aria-hidden>•</AppText>

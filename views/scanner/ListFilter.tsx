@@ -48,7 +48,11 @@ export const ListFilter = memo<ListFilterProps>(({filter, onChange}) => {
           maxLength={limits.lineLength}
           value={filter.query}
           onChangeText={query => onChange({...filter, query})}
-          style={[styles.input, rightToLeft && styles.mirrored]}
+          style={[
+            styles.input,
+            rightToLeft && styles.mirrored,
+            rightToLeft && filter.query === '' && styles.hint,
+          ]}
         />
         {filter.query !== '' && (
           <IconButton
@@ -100,5 +104,6 @@ const useLook = themedStyles(colours => ({
     color: colours.text,
   },
   mirrored: {textAlign: 'right'},
+  hint: {writingDirection: 'rtl'},
   chips: {gap: space.xs},
 }));

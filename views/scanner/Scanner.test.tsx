@@ -1,7 +1,7 @@
 import {act, fireEvent} from '@testing-library/react-native';
 import {makeDevice} from '../../stand-ins/site/makeDevice';
 import {createSite} from '../../stand-ins/site/site';
-import {selectDevices, startScan} from '../../store/scanner';
+import {scannerSlice, selectDevices, startScan} from '../../store/scanner';
 import {
   allText,
   dontSee,
@@ -249,6 +249,21 @@ test('a row stays the same object while others arrive', async () => {
   site.state.devices.push(makeDevice('dahua', at(22)));
   await until(at(22));
   expect(selectDevices(store.getState())[0]).toBe(first);
+});
+
+test('of 1,000 rows only a screenful is drawn, and search reaches the last', async () => {
+  const {store} = await launch();
+  const rows = Array.from({length: 1000}, (_, nth) => ({
+    key: `${nth}`,
+    ip: `10.0.${nth >> 8}.${nth & 255}`,
+    serial: `UNIT${nth}`,
+    protocols: ['onvif'],
+  }));
+  await act(async () => void store.dispatch(scannerSlice.actions.listed(rows)));
+  see(/^1,000 devices/);
+  expect(listed().length).toBeLessThan(50);
+  await type('Search', 'unit999');
+  expect(listed()).toEqual(['10.0.3.231']);
 });
 
 test('the list is shared as CSV, and no file is left behind', async () => {

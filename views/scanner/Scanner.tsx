@@ -102,7 +102,9 @@ export const Scanner: FC = () => {
         {status.phase === 'ended' &&
           status.end === 'completed' &&
           !hasRows &&
-          options !== 'wrong' && <EmptyTips />}
+          options !== 'wrong' && (
+            <EmptyTips hindered={status.notices.length > 0} />
+          )}
         {!scanning && (!hasRows || options !== 'away') && (
           <View style={styles.part}>
             <OptionsPanel insist={options === 'wrong'} />

@@ -26,6 +26,7 @@ export const messages = scopedMessages('scanner', {
   'ready.title': 'Find cameras and recorders',
   'ready.text': 'Join the site’s Wi-Fi, then tap Scan.',
   'empty.title': 'No devices answered',
+  'empty.hindered': 'What else to check',
   'tip.protocols': 'Switch on all three protocols.',
   'tip.power':
     'Check power and cables. A camera takes about a minute to start.',
