@@ -1035,6 +1035,8 @@ export const ar: Catalogue = {
   'unit.warning.probableDuplicateIp':
     'يُرجَّح أن جهازًا آخر على الشبكة يحمل عنوان IP هذا.',
   'unit.warning.takenOut': 'سبق استبدال هذه الوحدة في هذا المشروع.',
+  'unit.wholeLabel':
+    'هذا نص الملصق كاملًا وقد يتضمن كلمة مرور. الصقه في حقل الرقم التسلسلي.',
   'warranty.endDate': 'تاريخ الانتهاء',
   'warranty.lookUp': 'استعلام',
   'warranty.model': 'الطراز',

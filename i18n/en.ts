@@ -1050,6 +1050,8 @@ export const en = {
   'unit.warning.probableDuplicateIp':
     'Another device on the network probably has this IP address.',
   'unit.warning.takenOut': 'This unit was replaced earlier in this job.',
+  'unit.wholeLabel':
+    'That is a whole label, which may hold a password. Paste it as the serial number instead.',
   'warranty.endDate': 'End date',
   'warranty.lookUp': 'Look up',
   'warranty.model': 'Model',

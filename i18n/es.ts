@@ -1073,6 +1073,8 @@ export const es: Catalogue = {
   'unit.warning.probableDuplicateIp':
     'Es probable que otro dispositivo de la red tenga esta dirección IP.',
   'unit.warning.takenOut': 'Esta unidad ya se sustituyó antes en este trabajo.',
+  'unit.wholeLabel':
+    'Es la etiqueta completa y puede contener una contraseña. Péguela en el número de serie.',
   'warranty.endDate': 'Fecha de fin',
   'warranty.lookUp': 'Consultar',
   'warranty.model': 'Modelo',

@@ -1062,6 +1062,8 @@ export const ru: Catalogue = {
   'unit.warning.probableDuplicateIp':
     'Вероятно, этот IP-адрес есть у другого устройства в сети.',
   'unit.warning.takenOut': 'Это устройство уже было заменено на этом объекте.',
+  'unit.wholeLabel':
+    'Это весь текст этикетки, в нём может быть пароль. Вставьте его в поле серийного номера.',
   'warranty.endDate': 'Дата окончания',
   'warranty.lookUp': 'Проверить',
   'warranty.model': 'Модель',

@@ -1056,6 +1056,8 @@ export const tr: Catalogue = {
   'unit.warning.probableDuplicateIp':
     'Ağdaki başka bir cihaz da büyük olasılıkla bu IP adresini kullanıyor.',
   'unit.warning.takenOut': 'Bu cihaz bu işte daha önce değiştirilmişti.',
+  'unit.wholeLabel':
+    'Bu, etiketin tamamı ve parola içerebilir. Bunu seri numarası alanına yapıştırın.',
   'warranty.endDate': 'Bitiş tarihi',
   'warranty.lookUp': 'Sorgula',
   'warranty.model': 'Model',
