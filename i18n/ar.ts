@@ -201,8 +201,6 @@ export const ar: Catalogue = {
   'company.intro': 'تُطبع في رأس كل تقرير تصدره من الآن فصاعدًا.',
   'company.logo': 'الشعار',
   'company.logo.choose': 'اختيار الشعار',
-  'company.logo.hint':
-    'استخدم شعارًا بخلفية بيضاء، فقد تُطبع الأجزاء الشفافة سوداء.',
   'company.logo.remove': 'إزالة الشعار',
   'company.name': 'اسم الشركة',
   'company.phone': 'الهاتف',

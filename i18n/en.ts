@@ -200,8 +200,6 @@ export const en = {
     'These are printed at the head of every report that you issue from now on.',
   'company.logo': 'Logo',
   'company.logo.choose': 'Choose logo',
-  'company.logo.hint':
-    'Use one on a white background: transparent parts may print black.',
   'company.logo.remove': 'Remove logo',
   'company.name': 'Company name',
   'company.phone': 'Phone',

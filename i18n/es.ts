@@ -209,8 +209,6 @@ export const es: Catalogue = {
     'Se imprimen en la cabecera de cada informe que emita a partir de ahora.',
   'company.logo': 'Logotipo',
   'company.logo.choose': 'Elegir logotipo',
-  'company.logo.hint':
-    'Use uno con fondo blanco: las partes transparentes pueden salir negras.',
   'company.logo.remove': 'Quitar logotipo',
   'company.name': 'Nombre de la empresa',
   'company.phone': 'Teléfono',

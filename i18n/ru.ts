@@ -206,8 +206,6 @@ export const ru: Catalogue = {
     'Они печатаются в шапке каждого отчёта, который вы выпустите.',
   'company.logo': 'Логотип',
   'company.logo.choose': 'Выбрать логотип',
-  'company.logo.hint':
-    'Возьмите логотип на белом фоне: прозрачные участки могут стать чёрными.',
   'company.logo.remove': 'Убрать логотип',
   'company.name': 'Название организации',
   'company.phone': 'Телефон',

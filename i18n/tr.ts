@@ -205,8 +205,6 @@ export const tr: Catalogue = {
     'Bunlar, bundan sonra düzenleyeceğiniz her raporun başına yazılır.',
   'company.logo': 'Logo',
   'company.logo.choose': 'Logo seç',
-  'company.logo.hint':
-    'Beyaz zeminli bir logo kullanın: saydam kısımlar siyah çıkabilir.',
   'company.logo.remove': 'Logoyu kaldır',
   'company.name': 'Firma adı',
   'company.phone': 'Telefon',
