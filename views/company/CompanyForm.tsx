@@ -67,7 +67,7 @@ export const CompanyForm: FC = () => {
         <TextField name="address" content="notes" label={t(messages.address)} />
         <TextField name="phone" content="phone" label={t(messages.phone)} />
         <TextField name="email" content="email" label={t(messages.email)} />
-        <Labelled label={t(messages.logo)} hint={t(messages['logo.hint'])}>
+        <Labelled label={t(messages.logo)}>
           {logoUri !== '' && (
             <Image
               source={{uri: files.uriOf(logoPath(files, logoUri))}}

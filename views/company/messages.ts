@@ -10,8 +10,6 @@ export const messages = scopedMessages('company', {
   email: 'Email',
   'email.wrong': 'Enter an email address, such as {example}.',
   logo: 'Logo',
-  'logo.hint':
-    'Use one on a white background: transparent parts may print black.',
   'logo.choose': 'Choose logo',
   'logo.remove': 'Remove logo',
 });
