@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {Modal, ScrollView, View} from 'react-native';
-import {useRightToLeft} from '../helpers/locale';
+import {useDirection} from '../helpers/locale';
 import {radius, space, themedStyles} from '../helpers/theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
@@ -20,7 +20,7 @@ export const DialogBox: FC<DialogBoxProps> = ({
   onDismiss,
 }) => {
   const styles = useLook();
-  const direction = useRightToLeft() ? 'rtl' : 'ltr';
+  const direction = useDirection();
   return (
     <Modal
       transparent

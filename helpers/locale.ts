@@ -37,6 +37,8 @@ export const useLanguage = () => languageOfLocale(useIntl().locale);
 
 export const useRightToLeft = () => isRightToLeft(useLanguage());
 
+export const useDirection = () => (useRightToLeft() ? 'rtl' : 'ltr');
+
 export type Translate = (
   message: Message,
   values?: Record<string, string | number>,
