@@ -62,6 +62,13 @@ const checked = (label: Label, doubt?: LabelDoubt): LabelReading => {
     : {label, doubt};
 };
 
+const upperCase = (raw: string) =>
+  cleanTyped(raw).toUpperCase().replace(/İ/g, 'I');
+
+/** Whether text that was meant for another field is a label's payload, secret and all. */
+export const isWholeLabel = (raw: string) =>
+  raw.length <= longestPayload && pickFields(upperCase(raw)) !== undefined;
+
 const read = (
   raw: string,
   readBare: (text: string) => LabelReading,
@@ -69,7 +76,7 @@ const read = (
   if (raw.length > longestPayload) {
     return {refusal: 'unrecognised'};
   }
-  const text = cleanTyped(raw).toUpperCase().replace(/İ/g, 'I');
+  const text = upperCase(raw);
   const fields = pickFields(text);
   if (fields) {
     return checked(fields);

@@ -1,7 +1,11 @@
-import {Choices} from '../../components/forms/Choices';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Chip} from '../../components/Chip';
+import {Inline} from '../../components/layout';
 import {checkResults} from '../../domain/job';
 import type {cameraChecks, CheckResult, systemChecks} from '../../domain/job';
 import {useTranslate} from '../../helpers/locale';
+import {space} from '../../helpers/theme';
 import {acceptanceMessages} from './messages';
 
 type CheckName = (typeof cameraChecks | typeof systemChecks)[number];
@@ -12,8 +16,6 @@ interface CheckListProps<Name extends CheckName> {
   onChange(name: Name, result: CheckResult | undefined): void;
 }
 
-const options = [...checkResults, undefined];
-
 export const CheckList = <Name extends CheckName>({
   names,
   results,
@@ -21,16 +23,33 @@ export const CheckList = <Name extends CheckName>({
 }: CheckListProps<Name>) => {
   const t = useTranslate();
   const labelOf = (name: CheckName) => t(acceptanceMessages[`check.${name}`]);
-  return names.map(name => (
-    <Choices<CheckResult | undefined>
-      key={name}
-      label={labelOf(name)}
-      options={options}
-      nameOf={(result: CheckResult | 'notChecked' = 'notChecked') =>
-        t(acceptanceMessages[`result.${result}`])
-      }
-      value={results?.[name]}
-      onChange={result => onChange(name, result)}
-    />
-  ));
+  return (
+    <>
+      <AppText kind="small" colour="muted">
+        {t(acceptanceMessages.checksHint)}
+      </AppText>
+      {names.map(name => (
+        <View key={name} style={styles.check}>
+          <AppText kind="strong">{labelOf(name)}</AppText>
+          <Inline>
+            {checkResults.map(result => {
+              const label = t(acceptanceMessages[`result.${result}`]);
+              const selected = results?.[name] === result;
+              return (
+                <Chip
+                  key={result}
+                  label={label}
+                  accessibilityLabel={`${labelOf(name)}: ${label}`}
+                  selected={selected}
+                  onPress={() => onChange(name, selected ? undefined : result)}
+                />
+              );
+            })}
+          </Inline>
+        </View>
+      ))}
+    </>
+  );
 };
+
+const styles = StyleSheet.create({check: {gap: space.xs}});

@@ -14,7 +14,8 @@ export const acceptanceMessages = scopedMessages('acceptance', {
   'result.pass': 'Pass',
   'result.fail': 'Fail',
   'result.notApplicable': 'Not applicable',
-  'result.notChecked': 'Not checked',
+  checksHint:
+    'With no result, the record says “Not checked”. Tap a result again to clear it.',
 
   defects: 'Defects',
   'defect.add': 'Add defect',

@@ -66,7 +66,7 @@ export const EquipmentForm: FC<{jobId: string; equipmentId?: string}> = ({
         cautions.length === 0 ||
         (await confirm({
           title: t(equipmentMessages.question),
-          text: [unitSummary(unit), ...cautions].join('\n\n'),
+          text: [...cautions, unitSummary(unit)].join('\n\n'),
           confirm: t(equipmentMessages.saveAnyway),
         }));
       if (agreed) {

@@ -25,7 +25,7 @@ export const LabelScanner: FC<{onRead(label: Label): void}> = ({onRead}) => {
       !doubt ||
       (await confirm({
         title: t(labelMessages['doubt.title']),
-        text: `${leftToRight(label.serial)}\n\n${t(labelMessages[`doubt.${doubt}`])}`,
+        text: `${t(labelMessages[`doubt.${doubt}`])}\n\n${leftToRight(label.serial)}`,
         confirm: t(labelMessages['doubt.confirm']),
       }));
     if (wanted) {

@@ -81,6 +81,30 @@ test('16 cameras take one tap each from the network', async () => {
   );
 }, 60000);
 
+test('a device picked before it gave its serial is linked once the scan has said all it will', async () => {
+  const camera = makeDevice('reolink', '192.168.1.31');
+  const {saved} = await openHandover(buildJob(1), {
+    site: createSite({devices: [camera]}),
+  });
+  await press('From network');
+  await until(camera.ip);
+  await press(camera.ip);
+  see('Waiting for its serial…');
+  expect(saved().handovers).toEqual([]);
+  await until('Linked: Position 1');
+  expect(saved().handovers).toMatchObject([{deviceMac: camera.mac}]);
+});
+
+test('typed text outlasts a look at the camera, and is not dropped without a question', async () => {
+  await openHandover(buildJob(1));
+  await press('Type');
+  await type('Serial number', 'K1234');
+  await press('Label');
+  await press('Done');
+  await press('Keep editing');
+  expect(shown().getByLabelText('Serial number').props.value).toBe('K1234');
+});
+
 test('a label that stays in view is read once, and is a warning when it comes back', async () => {
   const {saved} = await openHandover(buildJob(3));
   await press('Scan label');
@@ -170,6 +194,10 @@ test('a denied camera leads to typing, where a pasted payload loses its secret a
   expect(serialField()).toBe('');
   await type('Serial number', '{SN:7A01B2CPAZ3D4E5,DT:IPC-C22EP,SC:L2ABCDEF}');
   expect(serialField()).toBe('7A01B2CPAZ3D4E5');
+  await type('Model', '{SN:7A01B2CPAZ3D4E5,SC:L2ABCDEF}');
+  await press('Link');
+  see(/a whole label/);
+  await type('Model', 'IPC-C22EP');
   await type('IP address', '١٩٢.١٦٨.١.٢٠');
   await press('Link');
 

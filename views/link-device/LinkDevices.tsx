@@ -4,8 +4,10 @@ import {View} from 'react-native';
 import * as yup from 'yup';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
+import {useDialogs} from '../../components/dialogs';
 import {EmptyState} from '../../components/EmptyState';
 import {FormScreen} from '../../components/forms/FormScreen';
+import {messages as formMessages} from '../../components/forms/messages';
 import {useRules} from '../../components/forms/rules';
 import {useForm} from '../../components/forms/useForm';
 import {Block, Inline} from '../../components/layout';
@@ -47,6 +49,7 @@ export const LinkDevices: FC<LinkDevicesProps> = ({
   const styles = useLook();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const {confirm} = useDialogs();
   const linking = useLinking(jobId, pointId);
   const [method, setMethod] = useState(firstMethod);
   const [problem, setProblem] = useState<CameraProblem>();
@@ -71,7 +74,22 @@ export const LinkDevices: FC<LinkDevicesProps> = ({
   };
 
   const title = t(messages.title);
-  const done = {label: t(messages.done), onPress: navigation.back};
+  const leave = async () => {
+    const mayLeave =
+      !form.dirty ||
+      (await confirm({
+        title: t(formMessages['discard.title']),
+        confirm: t(formMessages['discard.confirm']),
+        cancel: t(formMessages['discard.keep']),
+        destructive: true,
+      }));
+    if (mayLeave) {
+      await navigation.back();
+    } else {
+      setMethod('typed');
+    }
+  };
+  const done = {label: t(messages.done), onPress: leave};
   const footer = linking.last && <LastLink {...linking} />;
   if (!linking.point) {
     return (

@@ -30,7 +30,7 @@ export const CurrentPosition: FC<Linking> = ({
             ...(planned
               ? [t(messages.planned, {model: leftToRight(planned)})]
               : []),
-          ].join(' · ')}
+          ].join('\n')}
         </AppText>
       </View>
       {skip && <Button kind="link" label={t(messages.skip)} onPress={skip} />}
@@ -47,7 +47,7 @@ export const LastLink: FC<Linking> = ({last, undo}) => {
       <View style={[styles.bar, styles.linked, {backgroundColor}]}>
         <Icon name="check-circle" colour="good" />
         <View aria-live="polite" style={styles.words}>
-          <AppText kind="strong" colour="good" numberOfLines={1}>
+          <AppText kind="strong" colour="good" numberOfLines={2}>
             {t(messages.linked, {position: last.point.name})}
           </AppText>
           <AppText kind="small" numberOfLines={1} ellipsizeMode="head">

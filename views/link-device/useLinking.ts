@@ -53,7 +53,7 @@ export const useLinking = (jobId: string, firstId: string) => {
       (cautions.length === 0 && source !== 'label') ||
       confirm({
         title: t(messages.question, {position: at.name}),
-        text: [unitSummary(unit), ...cautions].join('\n\n'),
+        text: [...cautions, unitSummary(unit)].join('\n\n'),
         confirm: t(cautions.length > 0 ? messages.linkAnyway : messages.link),
       })
     );

@@ -74,7 +74,9 @@ export const PositionHandover: FC<{jobId: string; pointId: string}> = ({
         />
       )}
       <ReplacedDevices jobId={jobId} pointId={pointId} />
-      <PointPhotos jobId={jobId} pointId={pointId} phase="installed" />
+      <Block header={t(messages.photos)}>
+        <PointPhotos jobId={jobId} pointId={pointId} phase="installed" />
+      </Block>
       <Defects jobId={jobId} pointId={pointId} />
     </Screen>
   );

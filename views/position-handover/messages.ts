@@ -7,6 +7,7 @@ export const messages = scopedMessages('positionHandover', {
   linkedAt: 'Linked',
   open: 'No device is linked yet.',
   checks: 'Checks',
+  photos: 'Photos as installed',
 
   unlink: 'Unlink',
   'unlink.title': 'Unlink this device?',

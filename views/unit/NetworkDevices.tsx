@@ -1,4 +1,4 @@
-import {memo, useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {memo, useEffect, useMemo, useState} from 'react';
 import type {FC} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -23,19 +23,24 @@ import {ScanProgress} from '../scanner/ScanProgress';
 import {unitMessages} from './messages';
 import {identifierLines, placeNamer} from './unitWords';
 import {useFullScan} from './useFullScan';
+import {usePick} from './usePick';
 
 interface PickRowProps {
   device: Device;
   place?: string;
+  waiting: boolean;
   onPress(device: Device): void;
 }
 
-const PickRow = memo<PickRowProps>(({device, place, onPress}) => {
+const PickRow = memo<PickRowProps>(({device, place, waiting, onPress}) => {
   const t = useTranslate();
   const {deviceSerial, deviceMac} = unitOfDevice(device);
   const identity = identifierLines(deviceSerial ?? deviceMac);
   return (
-    <DeviceRow device={device} onPress={onPress}>
+    <DeviceRow
+      device={device}
+      onPress={onPress}
+      note={waiting ? t(unitMessages['picker.waiting']) : undefined}>
       {identity !== '' && (
         <AppText kind="small" colour="muted">
           {identity}
@@ -87,9 +92,7 @@ export const NetworkDevices: FC<{
   );
   const places = usePlaces(jobId);
 
-  const pick = useRef(onPick);
-  pick.current = onPick;
-  const onPress = useCallback((device: Device) => pick.current(device), []);
+  const {pick, waitingKey} = usePick(latestScan, !!running, onPick);
 
   const empty =
     latestScan.length > 0 ? (
@@ -107,7 +110,12 @@ export const NetworkDevices: FC<{
       {...keyboardAware}
       data={devices}
       renderItem={({item}) => (
-        <PickRow device={item} place={places.get(item.key)} onPress={onPress} />
+        <PickRow
+          device={item}
+          place={places.get(item.key)}
+          waiting={item.key === waitingKey}
+          onPress={pick}
+        />
       )}
       ListHeaderComponent={
         <Padded>

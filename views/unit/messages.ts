@@ -10,6 +10,8 @@ export const unitMessages = scopedMessages('unit', {
   firmware: 'Firmware',
   needsIdentity: 'Enter the serial number or the MAC address.',
   needsAnything: 'Enter the serial number, the model or the MAC address.',
+  wholeLabel:
+    'That is a whole label, which may hold a password. Paste it as the serial number instead.',
   scanLabel: 'Scan label',
   fromNetwork: 'From network',
 
@@ -40,6 +42,7 @@ export const unitMessages = scopedMessages('unit', {
   'picker.search': 'Search IP, model, serial or MAC',
   'picker.again': 'Scan again',
   'picker.linked': 'Linked: {place}',
+  'picker.waiting': 'Waiting for its serial…',
   'picker.noMatch': 'No device matches',
   'picker.empty': 'No devices answered',
   'picker.empty.text':

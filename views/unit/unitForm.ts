@@ -3,7 +3,7 @@ import type {Rules} from '../../components/forms/rules';
 import {serialOf} from '../../domain/handover/unit';
 import type {TypedUnit, Unit} from '../../domain/handover/unit';
 import type {LabelDoubt, LabelReading} from '../../domain/labels/label';
-import {readTypedSerial} from '../../domain/labels/readLabel';
+import {isWholeLabel, readTypedSerial} from '../../domain/labels/readLabel';
 import {cleanTyped} from '../../domain/typed';
 import type {Translate} from '../../helpers/locale';
 import {labelMessages} from '../label-scanner/messages';
@@ -57,7 +57,13 @@ export const unitFieldRules = (
       })
     );
   }),
-  model: rules.text(),
+  model: rules
+    .text()
+    .test(
+      'model',
+      t(unitMessages.wholeLabel),
+      (text = '') => !isWholeLabel(text),
+    ),
   mac: rules.mac(),
   ip: rules.ip(),
 });
