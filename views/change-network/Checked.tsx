@@ -9,7 +9,8 @@ import type {ChangeCheck} from '../../devices/readdress/checkChange';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/navigation';
 import {messages} from './messages';
-import {Page, SettingsTable} from './parts';
+import {Page} from './parts';
+import {SettingsTable} from './SettingsTable';
 import {StopNotice} from './StopNotice';
 
 const tones = {
@@ -75,12 +76,19 @@ export const Checked: FC<CheckedProps> = ({
         <Notice tone="warning" text={t(messages.dhcpUnknown)} />
       )}
       <SettingsTable
-        first={{
-          title: t(messages.wanted),
-          settings: wanted,
-          missing: t(messages.kept),
-        }}
-        second={{title: t(messages.now), settings: there}}
+        columns={[
+          {
+            title: t(messages.wanted),
+            settings: wanted,
+            missing: t(messages.kept),
+          },
+          {
+            title: t(messages.now),
+            settings: there,
+            isBold: name =>
+              wanted[name] !== undefined && wanted[name] !== there[name],
+          },
+        ]}
       />
     </Page>
   );

@@ -8,7 +8,8 @@ import {isOnPhoneSubnet, knownSettings} from '../../domain/networkChange';
 import type {Surroundings, WantedSettings} from '../../domain/networkChange';
 import {useTranslate} from '../../helpers/locale';
 import {messages} from './messages';
-import {Page, SettingsTable, SharedIpNotice} from './parts';
+import {Page, SharedIpNotice} from './parts';
+import {SettingsTable} from './SettingsTable';
 
 interface ReviewProps extends Pick<Surroundings, 'device' | 'phone'> {
   wanted: WantedSettings;
@@ -24,6 +25,7 @@ export const Review: FC<ReviewProps> = ({
   onCancel,
 }) => {
   const t = useTranslate();
+  const after = {...knownSettings(device), ...knownSettings(wanted)};
   return (
     <Page
       device={device}
@@ -52,12 +54,15 @@ export const Review: FC<ReviewProps> = ({
         />
       )}
       <SettingsTable
-        first={{title: t(messages.before), settings: device}}
-        second={{
-          title: t(messages.after),
-          settings: {...knownSettings(device), ...knownSettings(wanted)},
-          missing: t(messages.kept),
-        }}
+        columns={[
+          {title: t(messages.before), settings: device},
+          {
+            title: t(messages.after),
+            settings: after,
+            missing: t(messages.kept),
+            isBold: name => after[name] !== device[name],
+          },
+        ]}
       />
       <SharedIpNotice device={device} />
       {wanted.tcpPort && !speaksDahua(device) && (

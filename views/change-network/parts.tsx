@@ -3,15 +3,11 @@ import type {FC, PropsWithChildren, ReactNode} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {DataTable} from '../../components/DataTable';
 import {Block} from '../../components/layout';
-import {common} from '../../components/messages';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import type {Device} from '../../domain/device';
 import {leftToRight} from '../../domain/language';
-import {settingNames} from '../../domain/networkChange';
-import type {NetworkSettings, SettingName} from '../../domain/networkChange';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/navigation';
 import type {BarAction} from '../../helpers/topBar';
@@ -66,55 +62,6 @@ export const WebInterfaceButton: FC<{device: Device}> = ({device}) => {
       icon="global"
       label={useTranslate()(messages.openWeb)}
       onPress={() => navigation.push('WebInterface', {device})}
-    />
-  );
-};
-
-interface SettingsColumn {
-  title: string;
-  settings: NetworkSettings;
-  /** Stands for a missing value; "Unknown" unless given. */
-  missing?: string;
-}
-
-/** A value of the second column that differs from the first is bold. */
-export const SettingsTable: FC<{
-  first: SettingsColumn;
-  second: SettingsColumn;
-}> = ({first, second}) => {
-  const t = useTranslate();
-  const cell = (
-    name: SettingName,
-    {settings, missing = t(common.unknown)}: SettingsColumn,
-  ) => {
-    const value = settings[name];
-    const shown =
-      typeof value === 'boolean'
-        ? t(value ? messages.on : messages.off)
-        : leftToRight(String(value));
-    return (
-      <AppText
-        kind={
-          value === undefined || value === first.settings[name]
-            ? 'small'
-            : 'tag'
-        }
-        colour={value === undefined ? 'muted' : 'text'}>
-        {value === undefined ? missing : shown}
-      </AppText>
-    );
-  };
-  return (
-    <DataTable
-      columns={[
-        {title: '', weight: 2},
-        ...[first, second].map(({title}) => ({title, weight: 3})),
-      ]}
-      rows={settingNames.map(name => [
-        t(messages[`setting.${name}`]),
-        cell(name, first),
-        cell(name, second),
-      ])}
     />
   );
 };
