@@ -1,6 +1,6 @@
 import type {Device} from '../device';
 import type {Handover} from '../job';
-import type {Label} from '../labels/label';
+import type {LabelFields} from '../labels/label';
 import {isShortFormOf, serialKey} from '../labels/serials';
 import {isCloudId} from '../labels/shapes';
 import {limits} from '../limits';
@@ -10,7 +10,7 @@ export type Unit = Omit<Handover, 'id' | 'pointId' | 'source' | 'at'>;
 
 export const serialOf = (unit: Unit) => unit.deviceSerial ?? unit.labelSerial;
 
-export const unitOfLabel = ({serial, model, mac}: Label): Unit => ({
+export const unitOfLabel = ({serial, model, mac}: LabelFields): Unit => ({
   deviceSerial: serial,
   deviceMac: mac,
   model,

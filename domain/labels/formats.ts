@@ -3,7 +3,7 @@
  * out the fields that it wants, so an unknown field is dropped like a secret.
  */
 import {parseMac} from '../mac';
-import type {Label} from './label';
+import type {LabelFields} from './label';
 import {
   couldBeSecret,
   isLongSerial,
@@ -12,7 +12,7 @@ import {
   shortSerialLength,
 } from './shapes';
 
-type Format = (text: string) => Label | undefined;
+type Format = (text: string) => LabelFields | undefined;
 
 const isSerial = (text = '') => isPlainSerial(text) || isLongSerial(text);
 
@@ -88,7 +88,7 @@ const link: Format = text => {
 const formats = [namedFields, fourLines, serialFirst, modelFirst, link];
 
 export const pickFields: Format = text =>
-  formats.reduce<Label | undefined>(
+  formats.reduce<LabelFields | undefined>(
     (found, format) => found ?? format(text),
     undefined,
   );

@@ -1,5 +1,5 @@
 /** All that is ever kept of a label. */
-export interface Label {
+export interface LabelFields {
   serial: string;
   model?: string;
   mac?: string;
@@ -19,7 +19,7 @@ export type LabelRefusal =
 export type LabelDoubt = 'materialCode' | 'checkDigit' | 'macAddress' | 'short';
 
 export interface AcceptedLabel {
-  label: Label;
+  label: LabelFields;
   doubt?: LabelDoubt;
   refusal?: undefined;
 }

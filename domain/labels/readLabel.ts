@@ -4,7 +4,7 @@ import {cleanTyped} from '../typed';
 import {isWebAddress, pickFields} from './formats';
 import type {
   AcceptedLabel,
-  Label,
+  LabelFields,
   LabelDoubt,
   LabelReading,
   LabelRefusal,
@@ -52,7 +52,7 @@ const doubtOf = (serial: string): LabelDoubt | undefined => {
   return serial.length < shortSerialLength ? 'short' : undefined;
 };
 
-const checked = (label: Label, doubt?: LabelDoubt): LabelReading => {
+const checked = (label: LabelFields, doubt?: LabelDoubt): LabelReading => {
   const refusal = refusalOf(label.serial);
   if (refusal) {
     return {refusal};

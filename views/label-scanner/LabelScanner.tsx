@@ -4,7 +4,7 @@ import {Button} from '../../components/Button';
 import {useDialogs} from '../../components/dialogs';
 import {Padded} from '../../components/layout';
 import {Screen} from '../../components/Screen';
-import type {AcceptedLabel, Label} from '../../domain/labels/label';
+import type {AcceptedLabel, LabelFields} from '../../domain/labels/label';
 import {leftToRight} from '../../domain/language';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/navigation';
@@ -14,7 +14,9 @@ import {LabelCamera} from './LabelCamera';
 import {labelMessages} from './messages';
 
 /** Reads one label for a screen that has a serial field, so going back is the way to type. */
-export const LabelScanner: FC<{onRead(label: Label): void}> = ({onRead}) => {
+export const LabelScanner: FC<{onRead(label: LabelFields): void}> = ({
+  onRead,
+}) => {
   const t = useTranslate();
   const navigation = useNavigation();
   const {confirm} = useDialogs();
