@@ -311,8 +311,8 @@ export const ar: Catalogue = {
   'jobs.delete.failed.text':
     'أعد تشغيل التطبيق. إن بقي المشروع في القائمة فاحذفه مرة أخرى.',
   'jobs.delete.failed.title': 'لم يُحذف كل شيء',
-  'jobs.delete.neverShared': '{reportId} (لم يُشارَك قط: هذه هي النسخة الوحيدة)',
-  'jobs.delete.signed': 'ستُحذف معه هذه المحاضر الموقّعة:',
+  'jobs.delete.issued': 'ستُحذف معه هذه المستندات الصادرة:',
+  'jobs.delete.onlyCopy': 'لم يُشارَك قط: هذه هي النسخة الوحيدة',
   'jobs.delete.text':
     'ستُحذف مواضعه وصوره وقياساته وتقاريره من هذا الهاتف. لا يمكن التراجع عن ذلك.',
   'jobs.delete.title': 'حذف «{customer}»؟',
@@ -682,6 +682,8 @@ export const ar: Catalogue = {
   'reports.gap.open':
     '{count, plural, one {موضع واحد بلا جهاز حتى الآن.} two {موضعان بلا جهاز حتى الآن.} few {# مواضع بلا جهاز حتى الآن.} other {# موضعًا بلا جهاز حتى الآن.}}',
   'reports.gap.outcome': 'لم تُختر نتيجة في التسليم.',
+  'reports.issued.earlier':
+    'الإصدارات السابقة في «التقارير»: {count}. ما لم يُشارَك منها قط: {unshared}.',
   'reports.issued.header': 'المستندات الصادرة',
   'reports.issued.neverShared': 'لم يُشارك قط',
   'reports.issued.replaced': 'مستبدَل',
@@ -697,6 +699,8 @@ export const ar: Catalogue = {
   'reports.signed.otherOptions':
     'أُعطيت التوقيعات بخيارات أخرى ولا تشمل هذا المستند.',
   'reports.signed.restore': 'استخدام الخيارات الموقَّعة',
+  'reports.signed.uncovered':
+    'أُعطيت التوقيعات لمستند مختلف. للمتابعة بهذا المستند امسحها واطلبها من جديد.',
   'reports.signer': 'اسم الموقِّع',
   'reports.signer.hint': 'من يوقّع عن العميل.',
   'reports.size': 'الحجم المتوقع: {size}',
@@ -921,6 +925,8 @@ export const ar: Catalogue = {
   'signature.pad.empty': 'ارسم التوقيع في المربع أو اختر طريقة أخرى.',
   'signature.pad.hint':
     'أنت توقّع المستند الذي قرأته للتو. أي تغيير فيه يمسح توقيعك.',
+  'signature.pad.renamed':
+    'وُضع هذا التوقيع باسم آخر. ابدأ من جديد أو أعد الاسم السابق.',
   'signature.party.customer': 'العميل',
   'signature.party.technician': 'الفني',
   'signature.unsigned': 'توقيع',
@@ -1033,8 +1039,7 @@ export const ar: Catalogue = {
   'unit.warning.probableDuplicateIp':
     'يُرجَّح أن جهازًا آخر على الشبكة يحمل عنوان IP هذا.',
   'unit.warning.takenOut': 'سبق استبدال هذه الوحدة في هذا المشروع.',
-  'unit.wholeLabel':
-    'هذا نص الملصق كاملًا وقد يتضمن كلمة مرور. الصقه في حقل الرقم التسلسلي.',
+  'unit.wholeLabel': 'هذا ملصق كامل وقد يحتوي على كلمة مرور. أدخل الطراز وحده.',
   'warranty.endDate': 'تاريخ الانتهاء',
   'warranty.lookUp': 'استعلام',
   'warranty.model': 'الطراز',

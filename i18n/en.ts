@@ -312,8 +312,8 @@ export const en = {
   'jobs.delete.failed.text':
     'Restart the app. If the job is still listed, delete it again.',
   'jobs.delete.failed.title': 'Not everything was deleted',
-  'jobs.delete.neverShared': '{reportId} (never shared: this is the only copy)',
-  'jobs.delete.signed': 'These signed records go with it:',
+  'jobs.delete.issued': 'These issued documents go with it:',
+  'jobs.delete.onlyCopy': 'Never shared: this is the only copy',
   'jobs.delete.text':
     'Its positions, photos, readings and reports are removed from this phone. This cannot be undone.',
   'jobs.delete.title': 'Delete “{customer}”?',
@@ -690,6 +690,8 @@ export const en = {
   'reports.gap.open':
     '{count, plural, one {# position has no device yet.} other {# positions have no device yet.}}',
   'reports.gap.outcome': 'No outcome is chosen in the handover.',
+  'reports.issued.earlier':
+    'Earlier revisions, under Reports: {count}. Of those, never shared: {unshared}.',
   'reports.issued.header': 'Issued',
   'reports.issued.neverShared': 'Never shared',
   'reports.issued.replaced': 'Replaced',
@@ -705,6 +707,8 @@ export const en = {
   'reports.signed.otherOptions':
     'The signatures were given with other options, and do not cover this document.',
   'reports.signed.restore': 'Use the options that were signed',
+  'reports.signed.uncovered':
+    'The signatures were given for a different document. To go on with this one, clear them and ask for them again.',
   'reports.signer': 'Signer name',
   'reports.signer.hint': 'Who signs for the customer.',
   'reports.size': 'Expected size: {size}',
@@ -933,6 +937,8 @@ export const en = {
     'Draw the signature in the box, or choose another way.',
   'signature.pad.hint':
     'You sign the document that you have just read. Any change to it clears your signature.',
+  'signature.pad.renamed':
+    'This was signed under another name. Start again, or put the name back.',
   'signature.party.customer': 'Customer',
   'signature.party.technician': 'Technician',
   'signature.unsigned': 'Sign',
@@ -1049,7 +1055,7 @@ export const en = {
     'Another device on the network probably has this IP address.',
   'unit.warning.takenOut': 'This unit was replaced earlier in this job.',
   'unit.wholeLabel':
-    'That is a whole label, which may hold a password. Paste it as the serial number instead.',
+    'That is a whole label, which may hold a password. Enter the model alone.',
   'warranty.endDate': 'End date',
   'warranty.lookUp': 'Look up',
   'warranty.model': 'Model',

@@ -324,8 +324,8 @@ export const es: Catalogue = {
   'jobs.delete.failed.text':
     'Reinicie la aplicación. Si el trabajo sigue en la lista, elimínelo de nuevo.',
   'jobs.delete.failed.title': 'No se eliminó todo',
-  'jobs.delete.neverShared': '{reportId} (nunca compartida: es la única copia)',
-  'jobs.delete.signed': 'También se borran estas actas firmadas:',
+  'jobs.delete.issued': 'También se borran estos documentos emitidos:',
+  'jobs.delete.onlyCopy': 'Nunca compartido: es la única copia',
   'jobs.delete.text':
     'Sus puntos, fotos, mediciones e informes se borran de este teléfono. No se puede deshacer.',
   'jobs.delete.title': '¿Eliminar «{customer}»?',
@@ -710,6 +710,8 @@ export const es: Catalogue = {
   'reports.gap.open':
     '{count, plural, one {# punto aún no tiene dispositivo.} other {# puntos aún no tienen dispositivo.}}',
   'reports.gap.outcome': 'No se ha elegido un resultado en la entrega.',
+  'reports.issued.earlier':
+    'Revisiones anteriores, en Informes: {count}. De ellas, nunca compartidas: {unshared}.',
   'reports.issued.header': 'Emitidos',
   'reports.issued.neverShared': 'Nunca compartido',
   'reports.issued.replaced': 'Sustituido',
@@ -725,6 +727,8 @@ export const es: Catalogue = {
   'reports.signed.otherOptions':
     'Las firmas se dieron con otras opciones y no cubren este documento.',
   'reports.signed.restore': 'Usar las opciones firmadas',
+  'reports.signed.uncovered':
+    'Las firmas se dieron para otro documento. Para seguir con este, bórrelas y pídalas de nuevo.',
   'reports.signer': 'Nombre del firmante',
   'reports.signer.hint': 'Quién firma por el cliente.',
   'reports.size': 'Tamaño previsto: {size}',
@@ -955,6 +959,8 @@ export const es: Catalogue = {
   'signature.pad.empty': 'Dibuje la firma en el recuadro o elija otra forma.',
   'signature.pad.hint':
     'Firma el documento que acaba de leer. Cualquier cambio en él borra su firma.',
+  'signature.pad.renamed':
+    'Esta firma se hizo con otro nombre. Empiece de nuevo o restablezca el nombre.',
   'signature.party.customer': 'Cliente',
   'signature.party.technician': 'Técnico',
   'signature.unsigned': 'Firmar',
@@ -1072,7 +1078,7 @@ export const es: Catalogue = {
     'Es probable que otro dispositivo de la red tenga esta dirección IP.',
   'unit.warning.takenOut': 'Esta unidad ya se sustituyó antes en este trabajo.',
   'unit.wholeLabel':
-    'Es la etiqueta completa y puede contener una contraseña. Péguela en el número de serie.',
+    'Es una etiqueta completa, que puede contener una contraseña. Introduzca solo el modelo.',
   'warranty.endDate': 'Fecha de fin',
   'warranty.lookUp': 'Consultar',
   'warranty.model': 'Modelo',

@@ -318,9 +318,8 @@ export const ru: Catalogue = {
   'jobs.delete.failed.text':
     'Перезапустите приложение. Если объект остался в списке, удалите его снова.',
   'jobs.delete.failed.title': 'Удалено не всё',
-  'jobs.delete.neverShared':
-    '{reportId} (не отправлялся: это единственная копия)',
-  'jobs.delete.signed': 'Вместе с ним удалятся подписанные акты:',
+  'jobs.delete.issued': 'Вместе с ним удалятся выпущенные документы:',
+  'jobs.delete.onlyCopy': 'Не отправлялся: это единственная копия',
   'jobs.delete.text':
     'Его точки, фото, измерения и отчёты будут удалены с этого телефона. Отменить это нельзя.',
   'jobs.delete.title': 'Удалить «{customer}»?',
@@ -700,6 +699,8 @@ export const ru: Catalogue = {
   'reports.gap.open':
     '{count, plural, one {У # точки ещё нет устройства.} few {У # точек ещё нет устройства.} other {У # точек ещё нет устройства.}}',
   'reports.gap.outcome': 'В сдаче не выбран итог.',
+  'reports.issued.earlier':
+    'Прежние редакции в разделе «Отчёты»: {count}. Из них не отправлялись: {unshared}.',
   'reports.issued.header': 'Выпущенные документы',
   'reports.issued.neverShared': 'Не отправлялся',
   'reports.issued.replaced': 'Заменён',
@@ -715,6 +716,8 @@ export const ru: Catalogue = {
   'reports.signed.otherOptions':
     'Подписи поставлены при других параметрах и к этому документу не относятся.',
   'reports.signed.restore': 'Вернуть подписанные параметры',
+  'reports.signed.uncovered':
+    'Подписи поставлены под другим документом. Чтобы продолжить с этим, удалите их и соберите заново.',
   'reports.signer': 'Имя подписанта',
   'reports.signer.hint': 'Кто подписывает со стороны заказчика.',
   'reports.size': 'Ожидаемый размер: {size}',
@@ -947,6 +950,8 @@ export const ru: Catalogue = {
   'signature.pad.empty': 'Распишитесь в рамке или выберите другой способ.',
   'signature.pad.hint':
     'Вы подписываете только что прочитанный документ. Любое его изменение удалит вашу подпись.',
+  'signature.pad.renamed':
+    'Эта подпись поставлена под другим именем. Начните заново или верните прежнее имя.',
   'signature.party.customer': 'Заказчик',
   'signature.party.technician': 'Техник',
   'signature.unsigned': 'Подписать',
@@ -1061,7 +1066,7 @@ export const ru: Catalogue = {
     'Вероятно, этот IP-адрес есть у другого устройства в сети.',
   'unit.warning.takenOut': 'Это устройство уже было заменено на этом объекте.',
   'unit.wholeLabel':
-    'Это весь текст этикетки, в нём может быть пароль. Вставьте его в поле серийного номера.',
+    'Это вся этикетка, в ней может быть пароль. Введите только модель.',
   'warranty.endDate': 'Дата окончания',
   'warranty.lookUp': 'Проверить',
   'warranty.model': 'Модель',

@@ -319,8 +319,8 @@ export const tr: Catalogue = {
   'jobs.delete.failed.text':
     'Uygulamayı yeniden başlatın. İş hâlâ listedeyse tekrar silin.',
   'jobs.delete.failed.title': 'Her şey silinemedi',
-  'jobs.delete.neverShared': '{reportId} (hiç paylaşılmadı: tek kopya bu)',
-  'jobs.delete.signed': 'Şu imzalı tutanaklar da silinir:',
+  'jobs.delete.issued': 'Düzenlenmiş şu belgeler de silinir:',
+  'jobs.delete.onlyCopy': 'Hiç paylaşılmadı: tek kopya bu',
   'jobs.delete.text':
     'Noktaları, fotoğrafları, ölçümleri ve raporları bu telefondan silinir. Bu işlem geri alınamaz.',
   'jobs.delete.title': '“{customer}” silinsin mi?',
@@ -696,6 +696,8 @@ export const tr: Catalogue = {
   'reports.gap.company.fix': 'Firma bilgilerini gir',
   'reports.gap.open': '{count, plural, other {# noktada henüz cihaz yok.}}',
   'reports.gap.outcome': 'Teslimde sonuç seçilmedi.',
+  'reports.issued.earlier':
+    'Raporlar bölümündeki önceki sürümler: {count}. Bunlardan hiç paylaşılmayan: {unshared}.',
   'reports.issued.header': 'Düzenlenen belgeler',
   'reports.issued.neverShared': 'Hiç paylaşılmadı',
   'reports.issued.replaced': 'Yenisi var',
@@ -712,6 +714,8 @@ export const tr: Catalogue = {
   'reports.signed.otherOptions':
     'İmzalar başka seçeneklerle atıldı ve bu belgeyi kapsamıyor.',
   'reports.signed.restore': 'İmzalanan seçenekleri kullan',
+  'reports.signed.uncovered':
+    'İmzalar başka bir belge için atıldı. Bu belgeyle devam etmek için imzaları silip yeniden alın.',
   'reports.signer': 'İmzalayanın adı',
   'reports.signer.hint': 'Müşteri adına imzalayan kişi.',
   'reports.size': 'Tahmini boyut: {size}',
@@ -941,6 +945,8 @@ export const tr: Catalogue = {
   'signature.pad.empty': 'İmzayı kutuya çizin veya başka bir yol seçin.',
   'signature.pad.hint':
     'Az önce okuduğunuz belgeyi imzalıyorsunuz. Belgede yapılacak her değişiklik imzanızı siler.',
+  'signature.pad.renamed':
+    'Bu imza başka bir adla atıldı. Baştan başlayın veya eski adı geri yazın.',
   'signature.party.customer': 'Müşteri',
   'signature.party.technician': 'Teknisyen',
   'signature.unsigned': 'İmzala',
@@ -1055,7 +1061,7 @@ export const tr: Catalogue = {
     'Ağdaki başka bir cihaz da büyük olasılıkla bu IP adresini kullanıyor.',
   'unit.warning.takenOut': 'Bu cihaz bu işte daha önce değiştirilmişti.',
   'unit.wholeLabel':
-    'Bu, etiketin tamamı ve parola içerebilir. Bunu seri numarası alanına yapıştırın.',
+    'Bu, etiketin tamamı ve parola içerebilir. Yalnızca modeli girin.',
   'warranty.endDate': 'Bitiş tarihi',
   'warranty.lookUp': 'Sorgula',
   'warranty.model': 'Model',
