@@ -81,7 +81,6 @@ export const ar: Catalogue = {
   'changeNetwork.onlyXiongmai':
     'لم يُعثر على هذا الجهاز عبر DHIP، فلا يمكن تغييره هنا إلا إذا كان يعمل ببرنامج Xiongmai. يتبيّن ذلك بعد التأكيد.',
   'changeNetwork.openWeb': 'فتح واجهة الويب',
-  'changeNetwork.password': 'كلمة المرور',
   'changeNetwork.password.hint':
     'تُرسَل مرة واحدة بعد التأكيد. قد تقفل كلمات المرور الخاطئة الجهاز 30 دقيقة.',
   'changeNetwork.password.refused':
@@ -167,7 +166,6 @@ export const ar: Catalogue = {
     'جُرّبت مرة واحدة. بضع محاولات خاطئة أخرى قد تقفل الجهاز 30 دقيقة.',
   'changeNetwork.title': 'إعدادات الشبكة',
   'changeNetwork.unchanged': 'لم يتغيّر شيء.',
-  'changeNetwork.username': 'اسم المستخدم',
   'changeNetwork.verdict.applied': 'تم تغيير الإعدادات',
   'changeNetwork.verdict.notApplied': 'لم يُطبَّق',
   'changeNetwork.verdict.partlyApplied': 'طُبّق جزئيًا',
@@ -373,6 +371,7 @@ export const ar: Catalogue = {
   'line.form.jitterMs': 'التذبذب (ms)',
   'line.form.latencyMs': 'زمن الاستجابة (ms)',
   'line.form.lossPct': 'فقدان الحزم (%)',
+  'line.form.replaces': 'سيحل الحفظ محل القياس المأخوذ في {at}.',
   'line.form.title': 'قيم الخط',
   'line.form.upMbps': 'الرفع (Mbps)',
   'line.intro':
@@ -461,6 +460,10 @@ export const ar: Catalogue = {
     'رفض الخادم الاختبار. تحقق من عنوانه أو أعد المحاولة لاحقًا.',
   'measuring.fault.routerSilent':
     'لم يُعطِ الموجّه عنوان WAN IP. أعد المحاولة أو اكتب العنوان من صفحة حالته.',
+  'measuring.fault.routerUnreachable':
+    'لا يصل الهاتف إلى الموجّه. أوقف أي VPN واتصل بشبكة Wi-Fi من جديد ثم أعد المحاولة.',
+  'measuring.fault.scanStarted':
+    'بدأ فحص للشبكة، وهذا يفسد قياس الزمن. أعد المحاولة بعد انتهائه.',
   'measuring.fault.serverOnSite':
     'الخادم على هذه الشبكة نفسها، فلا يمكنه قياس خط الإنترنت. استخدم خادمًا خارج الموقع.',
   'measuring.fault.timeout':

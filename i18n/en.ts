@@ -79,7 +79,6 @@ export const en = {
   'changeNetwork.onlyXiongmai':
     'This device was not found over DHIP, so it can be changed here only if it runs Xiongmai firmware. That shows after you confirm.',
   'changeNetwork.openWeb': 'Open web interface',
-  'changeNetwork.password': 'Password',
   'changeNetwork.password.hint':
     'Sent once, after you confirm. Wrong passwords can lock the device for 30 minutes.',
   'changeNetwork.password.refused':
@@ -165,7 +164,6 @@ export const en = {
     'It was tried once. A few more wrong tries can lock the device for 30 minutes.',
   'changeNetwork.title': 'Network settings',
   'changeNetwork.unchanged': 'Nothing was changed.',
-  'changeNetwork.username': 'Username',
   'changeNetwork.verdict.applied': 'Settings changed',
   'changeNetwork.verdict.notApplied': 'Not applied',
   'changeNetwork.verdict.partlyApplied': 'Partly applied',
@@ -377,6 +375,7 @@ export const en = {
   'line.form.jitterMs': 'Jitter (ms)',
   'line.form.latencyMs': 'Latency (ms)',
   'line.form.lossPct': 'Packet loss (%)',
+  'line.form.replaces': 'Saving replaces the reading measured on {at}.',
   'line.form.title': 'Line figures',
   'line.form.upMbps': 'Upload (Mbps)',
   'line.intro':
@@ -465,6 +464,10 @@ export const en = {
     'The server refused the test. Check its address, or try again later.',
   'measuring.fault.routerSilent':
     'The router did not give its WAN IP. Try again, or type the address from its status page.',
+  'measuring.fault.routerUnreachable':
+    'The phone has no way to the router. Switch off any VPN, join the Wi-Fi again and retry.',
+  'measuring.fault.scanStarted':
+    'A scan was started, which spoils the timing. Try again when it has ended.',
   'measuring.fault.serverOnSite':
     'The server is on this same network, so it cannot measure the internet line. Use one outside the site.',
   'measuring.fault.timeout':

@@ -83,7 +83,6 @@ export const es: Catalogue = {
   'changeNetwork.onlyXiongmai':
     'Este dispositivo no se encontró por DHIP, así que solo se puede cambiar aquí si lleva firmware de Xiongmai. Se sabrá tras confirmar.',
   'changeNetwork.openWeb': 'Abrir la interfaz web',
-  'changeNetwork.password': 'Contraseña',
   'changeNetwork.password.hint':
     'Se envía una vez, tras confirmar. Las contraseñas erróneas pueden bloquear el dispositivo 30 minutos.',
   'changeNetwork.password.refused':
@@ -173,7 +172,6 @@ export const es: Catalogue = {
     'Se probó una vez. Unos pocos fallos más pueden bloquear el dispositivo 30 minutos.',
   'changeNetwork.title': 'Ajustes de red',
   'changeNetwork.unchanged': 'No se cambió nada.',
-  'changeNetwork.username': 'Usuario',
   'changeNetwork.verdict.applied': 'Ajustes cambiados',
   'changeNetwork.verdict.notApplied': 'No aplicado',
   'changeNetwork.verdict.partlyApplied': 'Aplicado en parte',
@@ -393,6 +391,7 @@ export const es: Catalogue = {
   'line.form.jitterMs': 'Jitter (ms)',
   'line.form.latencyMs': 'Latencia (ms)',
   'line.form.lossPct': 'Pérdida de paquetes (%)',
+  'line.form.replaces': 'Al guardar se sustituye la medición del {at}.',
   'line.form.title': 'Valores de la línea',
   'line.form.upMbps': 'Subida (Mbps)',
   'line.intro':
@@ -483,6 +482,10 @@ export const es: Catalogue = {
     'El servidor rechazó la prueba. Revise su dirección o inténtelo más tarde.',
   'measuring.fault.routerSilent':
     'El router no dio su IP WAN. Inténtelo de nuevo o escriba la dirección de su página de estado.',
+  'measuring.fault.routerUnreachable':
+    'El teléfono no llega al router. Desactive cualquier VPN, vuelva a conectarse al Wi-Fi y reinténtelo.',
+  'measuring.fault.scanStarted':
+    'Se inició un escaneo, lo que altera los tiempos. Inténtelo de nuevo cuando termine.',
   'measuring.fault.serverOnSite':
     'El servidor está en esta misma red, así que no puede medir la línea de internet. Use uno fuera del sitio.',
   'measuring.fault.timeout':

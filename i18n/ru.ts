@@ -82,7 +82,6 @@ export const ru: Catalogue = {
   'changeNetwork.onlyXiongmai':
     'Устройство найдено не по DHIP, поэтому изменить его здесь можно, только если в нём прошивка Xiongmai. Это выяснится после подтверждения.',
   'changeNetwork.openWeb': 'Открыть веб-интерфейс',
-  'changeNetwork.password': 'Пароль',
   'changeNetwork.password.hint':
     'Отправляется один раз, после подтверждения. Неверные пароли могут заблокировать устройство на 30 минут.',
   'changeNetwork.password.refused':
@@ -171,7 +170,6 @@ export const ru: Catalogue = {
     'Была одна попытка. Ещё несколько ошибок могут заблокировать устройство на 30 минут.',
   'changeNetwork.title': 'Сеть',
   'changeNetwork.unchanged': 'Ничего не изменено.',
-  'changeNetwork.username': 'Имя пользователя',
   'changeNetwork.verdict.applied': 'Настройки изменены',
   'changeNetwork.verdict.notApplied': 'Не применено',
   'changeNetwork.verdict.partlyApplied': 'Применено частично',
@@ -383,6 +381,7 @@ export const ru: Catalogue = {
   'line.form.jitterMs': 'Джиттер (ms)',
   'line.form.latencyMs': 'Задержка (ms)',
   'line.form.lossPct': 'Потери пакетов (%)',
+  'line.form.replaces': 'При сохранении замер от {at} будет заменён.',
   'line.form.title': 'Данные канала',
   'line.form.upMbps': 'Отдача (Mbps)',
   'line.intro':
@@ -471,6 +470,10 @@ export const ru: Catalogue = {
     'Сервер отклонил запрос. Проверьте его адрес или повторите позже.',
   'measuring.fault.routerSilent':
     'Роутер не сообщил свой WAN IP. Повторите или введите адрес с его страницы состояния.',
+  'measuring.fault.routerUnreachable':
+    'У телефона нет связи с роутером. Отключите VPN, заново подключитесь к Wi-Fi и повторите.',
+  'measuring.fault.scanStarted':
+    'Был запущен поиск устройств, а это искажает замер времени. Повторите, когда он закончится.',
   'measuring.fault.serverOnSite':
     'Сервер находится в этой же сети и не может измерить интернет-канал. Укажите сервер за пределами объекта.',
   'measuring.fault.timeout':

@@ -82,7 +82,6 @@ export const tr: Catalogue = {
   'changeNetwork.onlyXiongmai':
     'Bu cihaz DHIP ile bulunmadı; burada yalnızca Xiongmai yazılımı varsa değiştirilebilir. Bu, onayınızdan sonra anlaşılır.',
   'changeNetwork.openWeb': 'Web arayüzünü aç',
-  'changeNetwork.password': 'Parola',
   'changeNetwork.password.hint':
     'Onayınızdan sonra bir kez gönderilir. Yanlış parolalar cihazı 30 dakika kilitleyebilir.',
   'changeNetwork.password.refused':
@@ -170,7 +169,6 @@ export const tr: Catalogue = {
     'Bir kez denendi. Birkaç yanlış deneme daha cihazı 30 dakika kilitleyebilir.',
   'changeNetwork.title': 'Ağ ayarları',
   'changeNetwork.unchanged': 'Hiçbir şey değiştirilmedi.',
-  'changeNetwork.username': 'Kullanıcı adı',
   'changeNetwork.verdict.applied': 'Ayarlar değiştirildi',
   'changeNetwork.verdict.notApplied': 'Uygulanmadı',
   'changeNetwork.verdict.partlyApplied': 'Kısmen uygulandı',
@@ -383,6 +381,7 @@ export const tr: Catalogue = {
   'line.form.jitterMs': 'Jitter (ms)',
   'line.form.latencyMs': 'Gecikme (ms)',
   'line.form.lossPct': 'Paket kaybı (%)',
+  'line.form.replaces': 'Kaydederseniz {at} tarihli ölçümün yerini alır.',
   'line.form.title': 'Hat değerleri',
   'line.form.upMbps': 'Yükleme (Mbps)',
   'line.intro':
@@ -471,6 +470,10 @@ export const tr: Catalogue = {
     'Sunucu testi reddetti. Adresini kontrol edin veya daha sonra deneyin.',
   'measuring.fault.routerSilent':
     'Yönlendirici WAN IP adresini vermedi. Yeniden deneyin veya adresi durum sayfasından bakıp yazın.',
+  'measuring.fault.routerUnreachable':
+    'Telefon yönlendiriciye ulaşamıyor. VPN açıksa kapatın, Wi-Fi’ye yeniden bağlanıp tekrar deneyin.',
+  'measuring.fault.scanStarted':
+    'Bir tarama başlatıldı; bu, süre ölçümünü bozar. Tarama bitince yeniden deneyin.',
   'measuring.fault.serverOnSite':
     'Sunucu aynı ağda olduğu için internet hattını ölçemez. Saha dışındaki bir sunucuyu kullanın.',
   'measuring.fault.timeout':
