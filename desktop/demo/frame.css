@@ -78,9 +78,15 @@ nav i {
   background: currentColor;
   mask-size: cover;
 }
-iframe {
-  flex: 1;
-  border: 0;
+.pages {
+  flex: 1 1 0;
+  overflow: auto;
+  background: #777;
+}
+.pages canvas {
+  display: block;
+  width: calc(100% - 16px);
+  margin: 8px;
 }
 input,
 textarea {
