@@ -7,28 +7,39 @@ import type {Field, Words} from './fields';
 const byteOrderMark = '\ufeff';
 
 const formula = /^\s*[=+\-@＝＋－＠]/;
-/** Numbers, dates and times, which a spreadsheet would round or rewrite. */
-const figures = /^[\d.(][\d.,:/ e+%()-]*$/i;
+/** What may stand around the digits of a date, a time or an amount. */
+const aroundFigures =
+  /(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*|[ap]m|[$€£¥₺₽]/gi;
+const figures = /^[ \d\u0660-\u066c\u06f0-\u06f9.,:/e+%()-]+$/i;
+/** Truth values, error values, and the apostrophe that a spreadsheet swallows. */
+const reserved = /^(true|false|[#'][^"\r\n]*)$/i;
+
+/** Whether a spreadsheet would round or rewrite it. */
+const readsAsValue = (text: string) =>
+  reserved.test(text) ||
+  (/[\d\u0660-\u0669\u06f0-\u06f9]/.test(text) &&
+    figures.test(text.replace(aroundFigures, '')));
+
 /** Where a point groups thousands, 192.168.100.200 is a number too. */
-const thousands = /^\d+(\.\d{3})+$/;
+const readsAsThousands = (text: string) => /^\d+(\.\d{3})+$/.test(text);
+const never = () => false;
 
 /** What a spreadsheet would misread in each column that is not free text. */
-const misread: Partial<Record<Field, RegExp | false>> = {
-  ip: thousands,
-  mask: thousands,
-  gateway: thousands,
-  mac: false,
-  httpPort: false,
-  tcpPort: false,
-  onvifPort: false,
+const misread: Partial<Record<Field, (text: string) => boolean>> = {
+  ip: readsAsThousands,
+  mask: readsAsThousands,
+  gateway: readsAsThousands,
+  mac: never,
+  httpPort: never,
+  tcpPort: never,
+  onvifPort: never,
 };
 
 const asText = (text: string, field: Field) => {
   if (formula.test(text)) {
     return `'${text}`;
   }
-  const pattern = misread[field] ?? figures;
-  return pattern && pattern.test(text) ? `="${text}"` : text;
+  return (misread[field] ?? readsAsValue)(text) ? `="${text}"` : text;
 };
 
 /** A spreadsheet splits on semicolons wherever the comma marks decimals. */
