@@ -49,6 +49,9 @@ test.each([
     'shop.example.com',
     8443,
   ],
+  ['rtsp://admin:1234#a?b@203.0.113.7/live', '203.0.113.7', undefined],
+  ['rtsp://admin:Ab@12#/c@203.0.113.7:554', '203.0.113.7', 554],
+  ['http://shop.example.com:81/?to=a@example.org', 'shop.example.com', 81],
   ['rtsp://admin:p@ss@203.0.113.7:554/Streaming', '203.0.113.7', 554],
 ])('host %j', (text, host, port) =>
   expect(parseTarget(text)).toEqual({host, port}),

@@ -64,6 +64,9 @@ const hostOf = (text: string) => {
     : undefined;
 };
 
+/** `user:password@`, where the password may hold what would end a URL's host. */
+const login = /^[^/?#:@]*:(?!\d+\/).*?@(?=[\w.-]+(?::\d+)?(?:\/|$))/;
+
 /** The host and port of a name, an IPv4 address or a pasted URL. A login is dropped. */
 export const parseTarget = (
   text: string,
@@ -72,6 +75,7 @@ export const parseTarget = (
     .replace(/[İı]/g, 'i')
     .toLowerCase()
     .replace(/^[a-z]+:\/\//, '')
+    .replace(login, '')
     .split(/[/?#]/);
   const [, name = '', digits] =
     /^([^:]+?)\.?(?::(\d+))?$/.exec(
