@@ -26,7 +26,7 @@ Object.assign(globalThis, {
   setInterval: (run, ms, ...args) => addTimer(run, ms, args, true),
   clearTimeout: id => timers.delete(id),
   clearInterval: id => timers.delete(id),
-  console: {log: print, info: print, warn: print, error: print},
+  console: {log: print, info: print, warn: print, error: print, assert() {}},
   TextEncoder: class {
     encode(text = '') {
       const whole = text.replace(

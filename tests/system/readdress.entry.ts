@@ -3,9 +3,6 @@ import {shortHash} from '../../devices/readdress/loginHashes';
 import {makeDevice} from '../../stand-ins/site/makeDevice';
 import {createSite} from '../../stand-ins/site/site';
 
-// AbortController calls this when it has a listener. A phone has it; the bare VM does not.
-console.assert ??= () => {};
-
 const login = {username: 'admin', password: 'Şifre123'};
 
 const change = async (make: 'dahua' | 'xiongmai', password: string) => {
