@@ -91,6 +91,7 @@ test('Wi-Fi that drops out and comes back is not read as loss', async () => {
 test.each([
   ['android', 'denied', 'denied'],
   ['ios', 'unreachable', 'denied'],
+  ['android', 'unreachable', 'routerUnreachable'],
   ['android', 'other', 'failed'],
 ])('on %s, sockets that fail as %s give %s', async (os, cause, fault) => {
   expect((await measure(createSite(), {os, tcp: failing(cause)})).fault).toBe(

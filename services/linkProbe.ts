@@ -69,7 +69,7 @@ const findPort = async (
   if (neverLeft) {
     // iOS reports a refused local network permission as "no route".
     throw new MeasuringError(
-      host.system.os === 'ios' ? 'denied' : 'unreachable',
+      host.system.os === 'ios' ? 'denied' : 'routerUnreachable',
     );
   }
   return undefined;

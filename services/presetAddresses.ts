@@ -1,7 +1,7 @@
 export interface ServiceAddresses {
   /** The folder of a LibreSpeed server's backend. Empty for none. */
   speedTest: string;
-  /** A server that speaks the contract in docs/services.md. Empty for none. */
+  /** A server that speaks the contract in docs/warranty-service.md. Empty for none. */
   warranty: string;
 }
 

@@ -1,4 +1,3 @@
-/** Changing a device's network settings. No action carries a login, so none reaches the state. */
 import type {
   ChangeAttempt,
   ChangeRequest,
@@ -6,54 +5,25 @@ import type {
 import {checkChange} from '../devices/readdress/checkChange';
 import type {ChangeCheck} from '../devices/readdress/checkChange';
 import {isLoginRefusal} from '../devices/readdress/stop';
-import {lastingId} from '../domain/device';
-import type {Device} from '../domain/device';
 import {settingNames} from '../domain/networkChange';
-import type {Login} from '../platform/keychain';
-import {savedLogin} from './deviceSignIn';
+import {dropLogin, keepLogin} from './deviceLogins';
+import {scanForDevice} from './rescan';
 import {deviceUpdated} from './scanner';
 import {inTurn} from './scanTurns';
 import type {Thunk} from './store';
 
-/** None on a shared IP: a refusal there may be the other unit's, and says nothing about it. */
-export const loginToOffer =
-  (device: Device): Thunk<Promise<Login | undefined>> =>
-  async dispatch =>
-    device.duplicateIp ? undefined : dispatch(savedLogin(device));
-
-/**
- * Keeps a login that the chosen device took, and drops an offered one that it
- * refused. A locked account refuses the right password too, so that drops none.
- */
-const settleLogin =
-  (
-    {device, login}: ChangeRequest,
-    {before, stop}: ChangeAttempt,
-  ): Thunk<Promise<void>> =>
-  async (dispatch, getState, {platform: {keychain}}) => {
-    // By what a scan alone knows of the device, since the next scan must find it.
-    const id = lastingId(
-      getState().scanner.rows.find(({key}) => key === device.key) ?? device,
-    );
-    if (id && before) {
-      await keychain.save(id, login);
-    } else if (id && isLoginRefusal(stop) && stop?.reason !== 'locked') {
-      const offered = await dispatch(loginToOffer(device));
-      if (
-        offered?.username === login.username &&
-        offered.password === login.password
-      ) {
-        await keychain.forget(id);
-      }
-    }
-  };
-
 export const sendChange =
   (request: ChangeRequest): Thunk<Promise<ChangeAttempt>> =>
   async (dispatch, _getState, {deviceLink}) => {
+    const {device, login} = request;
     const attempt = await deviceLink.changeNetwork(request);
-    // A failing keychain must not hide what happened to the device.
-    await dispatch(settleLogin(request, attempt)).catch(() => {});
+    const {before, stop} = attempt;
+    if (before) {
+      await dispatch(keepLogin(device, login));
+    } else if (isLoginRefusal(stop) && stop?.reason !== 'locked') {
+      // A locked account refuses the right password too.
+      await dispatch(dropLogin(device, login));
+    }
     return attempt;
   };
 
@@ -63,11 +33,15 @@ export const confirmChange =
     request: Omit<ChangeRequest, 'login'>,
     attempt: ChangeAttempt,
   ): Thunk<Promise<ChangeCheck>> =>
-  async (dispatch, _getState, {deviceLink: link, platform: {clock}}) => {
+  async (dispatch, _getState, {deviceLink, platform: {clock}}) => {
     const check = await inTurn(
-      link,
+      deviceLink,
       signal =>
-        checkChange({scan: link.scan, clock}, {...request, signal}, attempt),
+        checkChange(
+          {scan: options => dispatch(scanForDevice(options)), clock},
+          {...request, signal},
+          attempt,
+        ),
       request.signal,
     );
     const {device} = request;

@@ -11,12 +11,12 @@ export const stopTurn = (link: DeviceLink) =>
   turns.get(link)?.controller.abort();
 
 /**
- * Two scans at once would take each other's replies, so this stops the one
- * before and runs `scan` once its sockets are closed.
+ * Two scans at once would take each other's replies, and a scan spoils a
+ * measurement. So this stops the work before, and runs `work` once that has ended.
  */
 export const inTurn = <Result>(
   link: DeviceLink,
-  scan: (signal: AbortSignal) => Promise<Result>,
+  work: (signal: AbortSignal) => Promise<Result>,
   cancel?: AbortSignal,
 ) => {
   stopTurn(link);
@@ -27,7 +27,7 @@ export const inTurn = <Result>(
     stop();
   }
   const over = Promise.allSettled([turns.get(link)?.over])
-    .then(() => scan(controller.signal))
+    .then(() => work(controller.signal))
     .finally(() => cancel?.removeEventListener('abort', stop));
   turns.set(link, {controller, over});
   return over;

@@ -8,9 +8,9 @@ import type {
 } from '../devices/discovery/types';
 import {changesBetween} from '../devices/list/changes';
 import type {Changes, ScanRecord} from '../devices/list/changes';
+import {detailsToKeep, unchanging, withDetails} from '../devices/list/details';
 import type {Reach} from '../devices/list/reach';
-import {isTwin, withDetails, withRow} from '../devices/list/rows';
-import {protocols as allProtocols} from '../domain/device';
+import {withRow} from '../devices/list/rows';
 import type {Device, DeviceDetails} from '../domain/device';
 import {inTurn, stopTurn} from './scanTurns';
 import type {RootState, Thunk} from './store';
@@ -38,21 +38,21 @@ const initialState: ScannerState = {
   details: {},
 };
 
-/** Firmware and ports may have changed by the next scan; the rest cannot. */
-const forgetChangeable = (details?: DeviceDetails) => {
-  delete details?.firmware;
-  delete details?.httpPort;
-};
-
 export const scannerSlice = createSlice({
   name: 'scanner',
   initialState,
   reducers: {
-    started(state, {payload}: PayloadAction<[ScanStatus, Reach]>) {
-      [state.status, state.reach] = payload;
+    started(
+      state,
+      {payload: [status, reach]}: PayloadAction<[ScanStatus, Reach]>,
+    ) {
+      const {rows, details, reach: before} = original(state) ?? initialState;
+      const moved = before?.network.address !== reach.network.address;
+      state.details = moved ? {} : detailsToKeep(details, rows);
+      state.status = status;
+      state.reach = reach;
       state.rows = [];
       state.changes = undefined;
-      Object.values(state.details).forEach(forgetChangeable);
     },
     listed(state, {payload}: PayloadAction<Device[]>) {
       state.rows = payload;
@@ -74,9 +74,14 @@ export const scannerSlice = createSlice({
     deviceUpdated(state, {payload: device}: PayloadAction<Device>) {
       state.rows = withRow(original(state)?.rows ?? [], device);
     },
-    foundFrom(state, {payload}: PayloadAction<[key: string, Reach]>) {
-      forgetChangeable(state.details[payload[0]]);
-      state.reach = payload[1];
+    foundFrom(
+      state,
+      {payload: [key, reach]}: PayloadAction<[key: string, Reach]>,
+    ) {
+      if (state.details[key]) {
+        state.details[key] = unchanging(state.details[key]);
+      }
+      state.reach = reach;
     },
     detailsRead(state, {payload}: PayloadAction<[key: string, DeviceDetails]>) {
       state.details[payload[0]] = payload[1];
@@ -84,8 +89,8 @@ export const scannerSlice = createSlice({
   },
 });
 
-const {started, listed, ended, neverStarted, foundFrom} = scannerSlice.actions;
-export const {deviceUpdated, detailsRead} = scannerSlice.actions;
+const {started, listed, ended, neverStarted} = scannerSlice.actions;
+export const {deviceUpdated, foundFrom, detailsRead} = scannerSlice.actions;
 
 /** The latest scan's rows in IP order. A row is the same object until it changes. */
 export const selectDevices = createSelector(
@@ -108,14 +113,14 @@ export const selectReach = (state: RootState) => state.scanner.reach;
 
 export const selectChanges = (state: RootState) => state.scanner.changes;
 
-const nothing = (end: ScanEnd): ScanResult => ({
+export const noScan = (end: ScanEnd): ScanResult => ({
   end,
   devices: [],
   notices: [],
   packetsSent: 0,
 });
 
-const extraRangeIn = (state: RootState) =>
+export const selectExtraRange = (state: RootState) =>
   parseAddressRange(state.scanOptions.extraRange).range;
 
 type Overrides = Partial<Pick<ScanOptions, 'protocols' | 'windowSeconds'>>;
@@ -128,13 +133,13 @@ export const startScan =
       const network = await platform.wifi.localNetwork().catch(() => undefined);
       if (!network) {
         dispatch(neverStarted('notOnWifi'));
-        return nothing('notOnWifi');
+        return noScan('notOnWifi');
       }
       const {protocols, windowSeconds} = {
         ...getState().scanOptions,
         ...overrides,
       };
-      const extraRange = extraRangeIn(getState());
+      const extraRange = selectExtraRange(getState());
       const reach = {network, extraRange};
       const startedMs = platform.clock.monotonicMs();
       const windowMs = 1000 * windowSeconds;
@@ -148,7 +153,7 @@ export const startScan =
           onDevices: devices => dispatch(listed(devices)),
         })
         .catch(() => ({
-          ...nothing('failed'),
+          ...noScan('failed'),
           devices: getState().scanner.rows,
         }));
       dispatch(ended({...result, reach, protocols: [...protocols]}));
@@ -159,46 +164,3 @@ export const stopScan =
   (): Thunk<void> =>
   (_dispatch, _getState, {deviceLink}) =>
     stopTurn(deviceLink);
-
-/**
- * Looks for one device over every protocol, wherever it now is, and updates its
- * row. The result lists that row, or nothing. Never rejects.
- */
-export const rescanDevice =
-  (
-    device: Device,
-    {
-      windowSeconds = 5,
-      signal,
-    }: Partial<Pick<ScanOptions, 'windowSeconds' | 'signal'>> = {},
-  ): Thunk<Promise<ScanResult>> =>
-  (dispatch, getState, {deviceLink}) =>
-    inTurn(
-      deviceLink,
-      async stop => {
-        const extraRange = extraRangeIn(getState());
-        const result = await deviceLink
-          .scan({
-            protocols: allProtocols,
-            windowSeconds,
-            extraRange,
-            only: device,
-            signal: stop,
-          })
-          .catch(() => nothing('failed'));
-        const {network, end} = result;
-        const {rows} = getState().scanner;
-        const devices = result.devices.filter(
-          found => !isTwin(found, device, rows),
-        );
-        // A scan cut short may have heard only some of the device's protocols.
-        if (devices.length !== 1 || !network || end !== 'completed') {
-          return {...result, devices: []};
-        }
-        const row = {...devices[0], key: device.key};
-        dispatch(foundFrom([row.key, {network, extraRange}]));
-        dispatch(deviceUpdated(row));
-        return {...result, devices: [row]};
-      },
-      signal,
-    );

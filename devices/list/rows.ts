@@ -1,24 +1,6 @@
-import type {Device, DeviceDetails} from '../../domain/device';
+import type {Device} from '../../domain/device';
 import {noAddress} from '../discovery/sighting';
 import {ipOrder} from './reach';
-
-/** Fills what the row lacks. A MAC that the device states replaces an inferred one. */
-export const withDetails = (
-  device: Device,
-  details: DeviceDetails,
-): Device => ({
-  ...device,
-  maker: device.maker ?? details.maker,
-  model: device.model ?? details.model,
-  serial: device.serial ?? details.serial,
-  firmware: device.firmware ?? details.firmware,
-  httpPort: device.httpPort ?? details.httpPort,
-  ...(details.mac &&
-    (!device.mac || device.macInferred) && {
-      mac: details.mac,
-      macInferred: undefined,
-    }),
-});
 
 /** A row's key changes when more is heard of its device, or in another scan. */
 export const isSameUnit = (a: Device, b: Device) => {

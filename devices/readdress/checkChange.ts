@@ -20,6 +20,11 @@ export interface ChangeCheck {
   found?: Device;
 }
 
+/** Lists no row of a scan that was cut short. Never rejects. */
+type ScanForDevice = (
+  options: ScanOptions & {only: Device},
+) => Promise<ScanResult>;
+
 type Checked = Omit<ChangeRequest, 'login'>;
 
 /** Without a MAC a scan goes by ONVIF endpoint, which units of one make may share. */
@@ -32,10 +37,7 @@ const pick = (rows: Device[], {device, wanted}: Checked) =>
 
 /** Looks for the device until it shows the wanted settings or its time is up. */
 export const checkChange = async (
-  {
-    scan,
-    clock,
-  }: {scan(options: ScanOptions): Promise<ScanResult>; clock: Clock},
+  {scan, clock}: {scan: ScanForDevice; clock: Clock},
   request: Checked,
   {before = {}, now, stop, restartNeeded}: ChangeAttempt,
 ): Promise<ChangeCheck> => {
@@ -43,19 +45,15 @@ export const checkChange = async (
   const endMs = clock.monotonicMs() + checkMs;
   const mayStillChange = !restartNeeded && (!stop || stop.reason === 'timeout');
   for (;;) {
-    const rows = await scan({
+    const {devices} = await scan({
       windowSeconds,
       protocols: device.protocols,
       only: {...device, ip: wanted.ip},
       // For a device behind the router, which only a probe of its own reaches.
       extraRange: {first: device.ip, last: device.ip},
       signal,
-    }).then(
-      // A scan cut short may have heard only some of the device's protocols.
-      ({end, devices}) => (end === 'completed' ? devices : []),
-      () => [],
-    );
-    const found = pick(rows, request);
+    });
+    const found = pick(devices, request);
     const there = {...now, ...knownSettings(found)};
     const verdict = judgeChange(before, wanted, there);
     if (

@@ -89,7 +89,7 @@ export const xiongmaiDvrip = (device: DvripDevice): TcpListener => {
             request.PassWord === shortHash(password),
         );
         loggedIn = result === 'done';
-        return {'DeviceType ': 'IPC', Ret: codes[result]};
+        return {AliveInterval: 20, 'DeviceType ': 'IPC', Ret: codes[result]};
       }
       if (!loggedIn || request.SessionID !== SessionID) {
         return {Ret: codes.notLoggedIn};

@@ -1,8 +1,10 @@
 import {createPhoneState} from '../../stand-ins/phone';
 import {demoLogin, makeDevice} from '../../stand-ins/site/makeDevice';
+import {createSite} from '../../stand-ins/site/site';
 import {
   back,
   dontSee,
+  launch,
   pass,
   press,
   see,
@@ -170,4 +172,34 @@ test('a silent device times out, and what was typed is kept', async () => {
   await type('HTTP port', '8080');
   await press('Review');
   expect(tableRow('IP address')).toEqual([oldIp, newIp]);
+});
+
+test('a unit with the same endpoint is not taken for a changed one that fell silent', async () => {
+  const unit = makeDevice('xiongmai', oldIp, {onvifAuth: 'token'});
+  const twin = {...unit, ip: '192.168.1.22'};
+  const {site, store} = await openNetworkSettings([unit, twin], oldIp);
+  await send();
+  await pass(500);
+  site.change({devices: [twin]});
+  await until('Sent, not confirmed');
+  expect(store.getState().scanner.rows.map(({ip}) => ip)).toEqual([
+    oldIp,
+    twin.ip,
+  ]);
+});
+
+test('a form opened in mid-scan uses what the scan goes on to hear', async () => {
+  const unit = makeDevice('dahua', oldIp, {speaks: ['onvif']});
+  await launch({site: createSite({devices: [unit]})});
+  await press('Scan');
+  await until(oldIp);
+  await press(oldIp);
+  await press('Change network settings');
+  see(/not found over DHIP/);
+  unit.speaks = ['onvif', 'dhip'];
+  await pass(9000);
+  dontSee(/not found over DHIP/);
+  await send({'IP address': oldIp, 'HTTP port': '8080'});
+  await until('Settings changed');
+  expect(unit.httpPort).toBe(8080);
 });

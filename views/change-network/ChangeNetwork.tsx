@@ -1,4 +1,3 @@
-import {useEffect, useState} from 'react';
 import type {FC} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {Block} from '../../components/layout';
@@ -6,9 +5,7 @@ import {Screen} from '../../components/Screen';
 import {obstacleTo} from '../../devices/readdress/reach';
 import type {Device} from '../../domain/device';
 import {useTranslate} from '../../helpers/locale';
-import type {Login} from '../../platform/keychain';
-import {useAppDispatch} from '../../store/hooks';
-import {loginToOffer} from '../../store/networkChange';
+import {useSavedLogin} from '../device-sign-in/login';
 import {ChangeSteps} from './ChangeSteps';
 import {messages} from './messages';
 import {DeviceHeading, WebInterfaceButton} from './parts';
@@ -16,16 +13,10 @@ import {StopNotice} from './StopNotice';
 
 export const ChangeNetwork: FC<{device: Device}> = ({device}) => {
   const t = useTranslate();
-  const dispatch = useAppDispatch();
   const obstacle = obstacleTo(device);
-  const [keychain, setKeychain] = useState<{saved?: Login}>();
-  useEffect(() => {
-    if (!obstacle) {
-      void dispatch(loginToOffer(device)).then(saved => setKeychain({saved}));
-    }
-  }, [dispatch, device, obstacle]);
+  const keychain = useSavedLogin(device);
 
-  if (keychain) {
+  if (keychain && !obstacle) {
     return <ChangeSteps device={device} saved={keychain.saved} />;
   }
   return (

@@ -19,11 +19,12 @@ import {Working} from './Working';
 
 /** The pages are one screen, so that the form keeps what was typed behind them. */
 export const ChangeSteps: FC<{device: Device; saved?: Login}> = ({
-  device,
+  device: opened,
   saved,
 }) => {
   const t = useTranslate();
-  const surroundings = useSurroundings(device);
+  const surroundings = useSurroundings(opened);
+  const {device} = surroundings;
   const {stage, review, send, edit, lookAgain, abort} = useChange();
   const {form, holdLogin} = useSettingsForm(surroundings, saved, review);
 
@@ -35,7 +36,7 @@ export const ChangeSteps: FC<{device: Device; saved?: Login}> = ({
         <Review
           {...surroundings}
           wanted={stage.request.wanted}
-          onConfirm={() => send(stage.request)}
+          onConfirm={() => send({...stage.request, device})}
           onCancel={edit}
         />
       );
@@ -68,7 +69,7 @@ export const ChangeSteps: FC<{device: Device; saved?: Login}> = ({
           {...surroundings}
           stop={stage.stop}
           onSend={(checkedMac = stage.request.checkedMac) =>
-            send({...stage.request, checkedMac})
+            send({...stage.request, device, checkedMac})
           }
           onEdit={() => {
             if (isLoginRefusal(stage.stop)) {

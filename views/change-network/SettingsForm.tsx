@@ -6,6 +6,7 @@ import {Notice} from '../../components/Notice';
 import {speaksDahua} from '../../devices/readdress/reach';
 import type {Device} from '../../domain/device';
 import {useTranslate} from '../../helpers/locale';
+import {LoginFields} from '../device-sign-in/login';
 import {messages} from './messages';
 import {DeviceHeading} from './parts';
 import type {useSettingsForm} from './useSettingsForm';
@@ -46,17 +47,8 @@ export const SettingsForm: FC<SettingsFormProps> = ({device, form}) => {
         ))}
       </Block>
       <Block header={t(messages.login)}>
-        <TextField
-          required
-          name="username"
-          content="plain"
-          label={t(messages.username)}
-        />
-        <TextField
+        <LoginFields
           required={speaksDahua(device)}
-          name="password"
-          content="password"
-          label={t(messages.password)}
           hint={t(messages['password.hint'])}
         />
       </Block>

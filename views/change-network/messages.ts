@@ -13,8 +13,6 @@ export const messages = scopedMessages('changeNetwork', {
     'Choose one that the router does not hand out. Only scanned devices are checked for it.',
   'port.hint': 'Leave it empty to keep the device’s own.',
   login: 'Device login',
-  username: 'Username',
-  password: 'Password',
   'password.hint':
     'Sent once, after you confirm. Wrong passwords can lock the device for 30 minutes.',
   'password.refused':

@@ -11,18 +11,17 @@ import {leftToRight} from '../../domain/language';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/navigation';
 import type {BarAction} from '../../helpers/topBar';
+import {makeAndModel} from '../scanner/wording';
 import {messages} from './messages';
 
-export const DeviceHeading: FC<{device: Device}> = ({
-  device: {maker, model, ip, mac},
-}) => (
+export const DeviceHeading: FC<{device: Device}> = ({device}) => (
   <View>
     <AppText kind="header" role="heading">
-      {leftToRight([maker, model].filter(Boolean).join(' ') || ip)}
+      {leftToRight(makeAndModel(device) ?? device.ip)}
     </AppText>
-    {mac && (
+    {device.mac && (
       <AppText kind="small" colour="muted">
-        {leftToRight(mac)}
+        {leftToRight(device.mac)}
       </AppText>
     )}
   </View>

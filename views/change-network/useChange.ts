@@ -1,4 +1,5 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
+import {useRunningWork} from '../../components/useRunningWork';
 import type {
   ChangeAttempt,
   ChangeRequest,
@@ -8,7 +9,7 @@ import type {Stop} from '../../devices/readdress/stop';
 import {useAppDispatch} from '../../store/hooks';
 import {confirmChange, sendChange} from '../../store/networkChange';
 
-export type Stage =
+type Stage =
   | {page: 'form'}
   | {page: 'review' | 'sending' | 'checking'; request: ChangeRequest}
   /** Nothing was written. */
@@ -24,19 +25,7 @@ export type Stage =
 export const useChange = () => {
   const dispatch = useAppDispatch();
   const [stage, setStage] = useState<Stage>({page: 'form'});
-  const running = useRef<AbortController>(undefined);
-  const abort = () => running.current?.abort();
-  useEffect(() => abort, []);
-
-  /** One at a time, so that a double tap sends one login. */
-  const run = async (work: (signal: AbortSignal) => Promise<void>) => {
-    if (!running.current) {
-      running.current = new AbortController();
-      await work(running.current.signal).finally(
-        () => (running.current = undefined),
-      );
-    }
-  };
+  const {abort, runAlone} = useRunningWork();
 
   const look = async (
     request: ChangeRequest,
@@ -54,7 +43,7 @@ export const useChange = () => {
     edit: () => setStage({page: 'form'}),
     review: (request: ChangeRequest) => setStage({page: 'review', request}),
     send: (request: ChangeRequest) =>
-      run(async signal => {
+      runAlone(async signal => {
         setStage({page: 'sending', request});
         const attempt = await dispatch(sendChange({...request, signal}));
         if (attempt.stop && attempt.writes === 0) {
@@ -64,6 +53,6 @@ export const useChange = () => {
         }
       }),
     lookAgain: (request: ChangeRequest, attempt: ChangeAttempt) =>
-      run(signal => look(request, attempt, signal)),
+      runAlone(signal => look(request, attempt, signal)),
   };
 };

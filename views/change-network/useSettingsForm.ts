@@ -9,6 +9,7 @@ import type {SettingName, Surroundings} from '../../domain/networkChange';
 import {cleanTyped} from '../../domain/typed';
 import {useTranslate} from '../../helpers/locale';
 import type {Login} from '../../platform/keychain';
+import {loginRules, usualLogin} from '../device-sign-in/login';
 import {messages} from './messages';
 
 /** `holdLogin` makes the form refuse the login that it holds, until that is edited. */
@@ -18,7 +19,9 @@ export const useSettingsForm = (
   onValid: (request: ChangeRequest) => void,
 ) => {
   const t = useTranslate();
-  const {ip, whole, text, required} = useRules();
+  const rules = useRules();
+  const {ip, whole, required} = rules;
+  const login = loginRules(rules);
   const {device} = surroundings;
   const [held, setHeld] = useState<Login>();
 
@@ -33,17 +36,14 @@ export const useSettingsForm = (
   };
   const address = ip().required(required).test(fitsTheRest);
   const port = whole(1, 65535).test(fitsTheRest);
-  const password = yup
-    .string()
-    .default('')
-    .test(
-      'notHeld',
-      t(messages['password.refused']),
-      (typed, {parent}) =>
-        !held ||
-        typed !== held.password ||
-        parent.username !== cleanTyped(held.username),
-    );
+  const password = login.password.test(
+    'notHeld',
+    t(messages['password.refused']),
+    (typed, {parent}) =>
+      !held ||
+      typed !== held.password ||
+      parent.username !== cleanTyped(held.username),
+  );
 
   const form = useForm({
     initialValues: {
@@ -52,8 +52,7 @@ export const useSettingsForm = (
       gateway: device.gateway ?? '',
       httpPort: fieldText(device.httpPort),
       tcpPort: fieldText(device.tcpPort),
-      username: saved?.username ?? 'admin',
-      password: saved?.password ?? '',
+      ...(saved ?? usualLogin),
     },
     schema: yup.object({
       ip: address,
@@ -61,7 +60,7 @@ export const useSettingsForm = (
       gateway: address,
       httpPort: port,
       tcpPort: port,
-      username: text().transform(cleanTyped).required(required),
+      username: login.username,
       // Xiongmai's devices come with an empty one.
       password: speaksDahua(device) ? password.required(required) : password,
     }),

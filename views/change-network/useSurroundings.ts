@@ -1,22 +1,16 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo} from 'react';
+import {useWifiState} from '../../components/useWifiState';
 import type {Device} from '../../domain/device';
 import type {Surroundings} from '../../domain/networkChange';
-import {useApp} from '../../helpers/app';
-import type {LocalNetwork} from '../../platform/wifi';
 import {useAppSelector} from '../../store/hooks';
 import {selectDevices} from '../../store/scanner';
+import {useListedDevice} from '../device-detail/useListedDevice';
 
-/** Follows the scan's list and the phone's own address. */
-export const useSurroundings = (device: Device): Surroundings => {
-  const {wifi} = useApp().platform;
+/** Follows the phone's address and the list, in which a running scan may yet learn more of the device. */
+export const useSurroundings = (opened: Device): Surroundings => {
+  const {device} = useListedDevice(opened);
   const devices = useAppSelector(selectDevices);
-  const [phone, setPhone] = useState<LocalNetwork>();
-  useEffect(() => {
-    const read = () =>
-      wifi.localNetwork().then(setPhone, () => setPhone(undefined));
-    void read();
-    return wifi.onChange(read);
-  }, [wifi]);
+  const phone = useWifiState('localNetwork');
   return useMemo(
     () => ({
       device,

@@ -162,3 +162,16 @@ test('a rescan does not take another unit with the same endpoint for a silent on
   await back();
   see(/^2 devices/);
 });
+
+test('a rescan cannot cut a running scan short', async () => {
+  await launch({
+    site: createSite({devices: [makeDevice('axis', '192.168.1.41')]}),
+  });
+  await press('Scan');
+  await until('192.168.1.41');
+  await press('192.168.1.41');
+  await press('Rescan this device');
+  await pass(9000);
+  await back();
+  dontSee(/stopped early/);
+});

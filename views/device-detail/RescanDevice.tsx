@@ -1,12 +1,14 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import type {FC} from 'react';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
+import {useRunningWork} from '../../components/useRunningWork';
 import type {ScanResult} from '../../devices/discovery/types';
 import type {Device} from '../../domain/device';
 import {useTranslate} from '../../helpers/locale';
-import {useAppDispatch} from '../../store/hooks';
-import {rescanDevice} from '../../store/scanner';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {rescanDevice} from '../../store/rescan';
+import {selectIsScanning} from '../../store/scanner';
 import {ScanOutcome} from '../scanner/ScanOutcome';
 import {messages} from './messages';
 
@@ -31,15 +33,14 @@ export const RescanDevice: FC<{device: Device}> = ({device}) => {
   const t = useTranslate();
   const dispatch = useAppDispatch();
   const [result, setResult] = useState<ScanResult | 'waiting'>();
-  const running = useRef<AbortController>(undefined);
-  useEffect(() => () => running.current?.abort(), []);
+  const scanning = useAppSelector(selectIsScanning);
+  const running = useRunningWork();
 
-  const rescan = async () => {
-    running.current = new AbortController();
-    setResult('waiting');
-    const {signal} = running.current;
-    setResult(await dispatch(rescanDevice(device, {signal})));
-  };
+  const rescan = () =>
+    running.runAlone(async signal => {
+      setResult('waiting');
+      setResult(await dispatch(rescanDevice(device, signal)));
+    });
   // "Answered at" would mislead once the device has been given another address.
   const current =
     typeof result === 'object' &&
@@ -50,7 +51,8 @@ export const RescanDevice: FC<{device: Device}> = ({device}) => {
       <Button
         icon="reload"
         label={t(messages.rescan)}
-        busy={result === 'waiting'}
+        // A rescan would cut the running scan short, and that hears this device too.
+        busy={result === 'waiting' || scanning}
         onPress={rescan}
       />
     </>

@@ -120,3 +120,34 @@ test('silence can be retried, and a keychain that fails is reported', async () =
   await press('OK');
   expect(fact('Serial number')).toBe(unit.serial);
 });
+
+test('a pasted username works as a clean one does', async () => {
+  const unit = makeDevice('axis', '192.168.1.41', {
+    login: {...demoLogin, username: 'user2'},
+  });
+  await openForm(unit);
+  await type('Username', '\u200f user٢ ');
+  await submit(demoLogin.password);
+  expect(fact('Serial number')).toBe(unit.serial);
+});
+
+test.each([
+  ['on another network', '192.168.1.9', []],
+  ['among units that share an endpoint', '192.168.1.150', ['192.168.1.42']],
+])(
+  '%s, a later unit does not inherit the details that were read',
+  async (_, address, twins) => {
+    const unit = makeDevice('axis', '192.168.1.41');
+    const site = createSite({
+      devices: [unit, ...twins.map(ip => ({...unit, ip}))],
+    });
+    await openForm(unit, {site});
+    await submit(demoLogin.password);
+    expect(fact('Serial number')).toBe(unit.serial);
+    await back();
+    unit.serial = 'ANOTHER0001';
+    site.change({network: {...site.state.network, address}});
+    await scanAndOpen(unit.ip);
+    expect(fact('Serial number')).toBe('Unknown');
+  },
+);

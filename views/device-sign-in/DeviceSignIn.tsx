@@ -1,24 +1,25 @@
-import {useEffect, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import type {FC} from 'react';
 import {Keyboard} from 'react-native';
 import * as yup from 'yup';
 import {AppText} from '../../components/AppText';
 import {useDialogs} from '../../components/dialogs';
-import {TextField} from '../../components/forms/fields';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {useRules} from '../../components/forms/rules';
 import {useForm} from '../../components/forms/useForm';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
+import {useRunningWork} from '../../components/useRunningWork';
 import {Waiting} from '../../components/Waiting';
 import type {ReadFailure} from '../../devices/identity/readDetails';
 import type {Device} from '../../domain/device';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/navigation';
 import type {Login} from '../../platform/keychain';
-import {savedLogin, signInToDevice} from '../../store/deviceSignIn';
+import {signInToDevice} from '../../store/deviceSignIn';
 import {useAppDispatch} from '../../store/hooks';
 import {useListedDevice} from '../device-detail/useListedDevice';
+import {LoginFields, loginRules, usualLogin, useSavedLogin} from './login';
 import {messages} from './messages';
 
 const SignInForm: FC<{device: Device; saved?: Login}> = ({device, saved}) => {
@@ -29,25 +30,16 @@ const SignInForm: FC<{device: Device; saved?: Login}> = ({device, saved}) => {
   const {tell} = useDialogs();
   const [failure, setFailure] = useState<ReadFailure>();
   const refused = useRef(new Set<string>());
-  const running = useRef<AbortController>(undefined);
-  useEffect(() => () => running.current?.abort(), []);
+  const {runAlone} = useRunningWork();
 
-  const signIn = async (login: Login) => {
+  const signIn = async (login: Login, signal: AbortSignal) => {
     const attempt = JSON.stringify([login.username, login.password]);
     if (refused.current.has(attempt)) {
       return setFailure('refused');
     }
-    // Two submits may both pass validation before the form shows as busy.
-    if (running.current) {
-      return;
-    }
     Keyboard.dismiss();
     setFailure(undefined);
-    running.current = new AbortController();
-    const outcome = await dispatch(
-      signInToDevice(device, login, running.current.signal),
-    );
-    running.current = undefined;
+    const outcome = await dispatch(signInToDevice(device, login, signal));
     if (outcome === 'refused') {
       refused.current.add(attempt);
     }
@@ -63,13 +55,10 @@ const SignInForm: FC<{device: Device; saved?: Login}> = ({device, saved}) => {
   };
 
   const form = useForm({
-    initialValues: saved ?? {username: 'admin', password: ''},
-    schema: yup.object({
-      username: rules.text().required(rules.required),
-      // Some makes ship with an empty one, and a space may be part of it.
-      password: yup.string().default(''),
-    }),
-    onSubmit: signIn,
+    initialValues: saved ?? usualLogin,
+    schema: yup.object(loginRules(rules)),
+    // Two submits may both pass validation before the form shows as busy.
+    onSubmit: login => runAlone(signal => signIn(login, signal)),
   });
   const filledIn = saved && form.values.password === saved.password && !failure;
   return (
@@ -83,16 +72,7 @@ const SignInForm: FC<{device: Device; saved?: Login}> = ({device, saved}) => {
         <Notice tone="error" text={t(messages[`failure.${failure}`])} />
       ) : null}
       <AppText>{t(messages.intro, {ip: device.ip})}</AppText>
-      <TextField
-        required
-        name="username"
-        content="plain"
-        label={t(messages.username)}
-      />
-      <TextField
-        name="password"
-        content="password"
-        label={t(messages.password)}
+      <LoginFields
         hint={filledIn ? t(messages.saved) : undefined}
         autoFocus={!saved}
         onSubmitEditing={() => form.isSubmitting || form.submitForm()}
@@ -103,13 +83,9 @@ const SignInForm: FC<{device: Device; saved?: Login}> = ({device, saved}) => {
 
 export const DeviceSignIn: FC<{device: Device}> = ({device: opened}) => {
   const t = useTranslate();
-  const dispatch = useAppDispatch();
   // A running scan may yet find a second device on this address.
   const {device} = useListedDevice(opened);
-  const [keychain, setKeychain] = useState<{saved?: Login}>();
-  useEffect(() => {
-    void dispatch(savedLogin(opened)).then(saved => setKeychain({saved}));
-  }, [dispatch, opened]);
+  const keychain = useSavedLogin(opened);
   return keychain ? (
     <SignInForm device={device} saved={keychain.saved} />
   ) : (

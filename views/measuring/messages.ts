@@ -19,6 +19,10 @@ export const measuring = scopedMessages('measuring', {
     'The phone lost or changed its network on the way. Try again.',
   'fault.backgrounded':
     'The app left the screen, which spoils the timing. Keep it open and try again.',
+  'fault.scanStarted':
+    'A scan was started, which spoils the timing. Try again when it has ended.',
+  'fault.routerUnreachable':
+    'The phone has no way to the router. Switch off any VPN, join the Wi-Fi again and retry.',
   'fault.denied':
     'The phone does not let the app reach this network. Allow local network access in its settings, and switch off any VPN.',
   'fault.unknownHost':

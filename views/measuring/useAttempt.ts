@@ -1,4 +1,5 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
+import {useRunningWork} from '../../components/useRunningWork';
 import {useApp} from '../../helpers/app';
 import {measuringFault} from '../../services/measuring/fault';
 import type {MeasuringFault} from '../../services/measuring/fault';
@@ -23,19 +24,17 @@ export const useAttempt = <Result, Progress = never>() => {
   const [attempt, setAttempt] = useState<Attempt<Result, Progress>>({
     status: 'idle',
   });
-  const running = useRef<AbortController>(undefined);
-  useEffect(() => () => running.current?.abort(), []);
+  const running = useRunningWork();
 
   const reset = useCallback(() => {
-    running.current?.abort();
+    running.abort();
     setAttempt({status: 'idle'});
-  }, []);
+  }, [running]);
 
   /** Resolves to the result, or to undefined if the work failed or was ended. */
   const start = useCallback(
     async (work: (tools: AttemptTools<Progress>) => Promise<Result>) => {
-      running.current?.abort();
-      const controller = (running.current = new AbortController());
+      const controller = running.replace();
       const {signal} = controller;
       const show = (next: Attempt<Result, Progress>) =>
         signal.aborted || setAttempt(next);
@@ -63,7 +62,7 @@ export const useAttempt = <Result, Progress = never>() => {
         controller.abort();
       }
     },
-    [system, clock],
+    [running, system, clock],
   );
 
   return {attempt, start, reset};

@@ -5,11 +5,12 @@ import {TextField} from '../../components/forms/fields';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {useRules} from '../../components/forms/rules';
 import {fieldText, useForm} from '../../components/forms/useForm';
+import {Notice} from '../../components/Notice';
 import {newId} from '../../domain/ids';
 import {latest} from '../../domain/jobFacts';
 import {timestamp} from '../../domain/time';
 import {useApp} from '../../helpers/app';
-import {useTranslate} from '../../helpers/locale';
+import {shownMoment, useTranslate} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/navigation';
 import {useAppDispatch} from '../../store/hooks';
 import {useJobFile} from '../../store/jobs';
@@ -65,6 +66,12 @@ export const LineFiguresForm: FC<{jobId: string}> = ({jobId}) => {
   return (
     <FormScreen title={t(messages['form.title'])} form={form}>
       <AppText>{t(messages['form.intro'])}</AppText>
+      {last && !typed && (
+        <Notice
+          tone="warning"
+          text={t(messages['form.replaces'], {at: shownMoment(last.at)})}
+        />
+      )}
       {figures.map(name => (
         <TextField
           key={name}

@@ -8,6 +8,7 @@ import {
   pass,
   press,
   see,
+  tab,
   type,
   until,
 } from '../../tests/support/app';
@@ -60,6 +61,7 @@ test('offline gives an error and saves nothing, until Retry works', async () => 
   });
   await press('Start test');
   see(/The phone is offline/);
+  dontSee('Change the server');
   expect(readings()).toEqual([]);
   site.change({route: 'wifi'});
   await press('Retry');
@@ -118,4 +120,31 @@ test('a server set from here can be used at once', async () => {
   await until(/did not answer in time/);
   see('Retry');
   expect(readings()).toEqual([]);
+});
+
+test('a scan and a test never overlap: the later one ends the other', async () => {
+  const {readings, site} = await openMeasurement();
+  await press('Start test');
+  await tab('scanner');
+  await press('Scan');
+  await pass(2000);
+  await tab('jobs');
+  see(/A scan was started/);
+  expect(readings()).toEqual([]);
+
+  await press('Retry');
+  expect(site.inUse().udpSockets).toBe(0);
+  await until('Saved to the job.');
+  await tab('scanner');
+  see(/Scan stopped early/);
+});
+
+test('the form says when typed figures would replace a measured reading', async () => {
+  await openMeasurement();
+  await press('Start test');
+  await until('Saved to the job.');
+  await press('Done');
+  await press('Measure site');
+  await press('Type the figures');
+  see(/replaces the reading measured on/);
 });

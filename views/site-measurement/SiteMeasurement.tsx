@@ -6,6 +6,7 @@ import {common} from '../../components/messages';
 import {Meter} from '../../components/Meter';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
+import {useWifiState} from '../../components/useWifiState';
 import {newId} from '../../domain/ids';
 import type {SiteReading} from '../../domain/job';
 import {latest} from '../../domain/jobFacts';
@@ -13,6 +14,7 @@ import {timestamp} from '../../domain/time';
 import {useApp} from '../../helpers/app';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/navigation';
+import type {MeasuringFault} from '../../services/measuring/fault';
 import {speedTestStages} from '../../services/speedTest';
 import type {SpeedTestProgress} from '../../services/speedTest';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -23,7 +25,14 @@ import {FaultNotice, SaveNotice} from '../measuring/notices';
 import {useReading} from '../measuring/useReading';
 import {messages} from './messages';
 import {SiteFacts} from './SiteFacts';
-import {useOnMobileData} from './useOnMobileData';
+
+/** No other server would help with these. */
+const phoneFaults: MeasuringFault[] = [
+  'offline',
+  'networkChanged',
+  'backgrounded',
+  'scanStarted',
+];
 
 const StageMeter: FC<Partial<SpeedTestProgress>> = ({
   stage = 'latency',
@@ -44,7 +53,7 @@ export const SiteMeasurement: FC<{jobId: string}> = ({jobId}) => {
   const {platform, services} = useApp();
   // Asked again whenever the store changes, since the address lives there.
   const hasServer = useAppSelector(() => services.speedTest.hasServer());
-  const onMobileData = useOnMobileData();
+  const onMobileData = useWifiState('internetRoute') === 'cellular';
   const last = latest(useJobFile(jobId).siteReadings);
   const {attempt, measure, reset, save, saved} = useReading<
     SiteReading,
@@ -132,11 +141,13 @@ export const SiteMeasurement: FC<{jobId: string}> = ({jobId}) => {
                 title={t(measuring.nothingSaved)}
                 fault={attempt.fault}
               />
-              <Button
-                kind="link"
-                label={t(messages.changeServer)}
-                onPress={setServer}
-              />
+              {!phoneFaults.includes(attempt.fault) && (
+                <Button
+                  kind="link"
+                  label={t(messages.changeServer)}
+                  onPress={setServer}
+                />
+              )}
             </>
           )}
         </Block>

@@ -24,6 +24,7 @@ export const messages = scopedMessages('line', {
   overMobile: 'Measured over mobile data',
   'form.title': 'Line figures',
   'form.intro': 'Reports will mark these figures as entered by hand.',
+  'form.replaces': 'Saving replaces the reading measured on {at}.',
   'form.upMbps': 'Upload (Mbps)',
   'form.downMbps': 'Download (Mbps)',
   'form.latencyMs': 'Latency (ms)',

@@ -1,4 +1,5 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
+import {useRunningWork} from '../../components/useRunningWork';
 import {useApp} from '../../helpers/app';
 import type {WarrantyAnswer} from '../../services/warranty';
 
@@ -9,17 +10,15 @@ export const useWarrantyLookup = () => {
     serial: string;
     answer?: WarrantyAnswer;
   }>();
-  const running = useRef<AbortController>(undefined);
-  useEffect(() => () => running.current?.abort(), []);
+  const running = useRunningWork();
 
   const clear = () => {
-    running.current?.abort();
+    running.abort();
     setLookup(undefined);
   };
 
   const start = async (serial: string) => {
-    running.current?.abort();
-    const {signal} = (running.current = new AbortController());
+    const {signal} = running.replace();
     setLookup({serial});
     const answer = await warranty.find(serial, signal);
     if (!signal.aborted) {
