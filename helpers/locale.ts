@@ -23,11 +23,14 @@ const catalogues: Record<Language, () => Record<string, string>> = {
 const cache = createIntlCache();
 const intls: Partial<Record<Language, IntlShape>> = {};
 
-/** Digits are Latin in every language, as they are on the equipment. */
+/**
+ * Digits are Latin in every language, as they are on the equipment. Hermes on
+ * iOS ignores `nu`, so Arabic also names a region whose own digits are Latin.
+ */
 export const intlFor = (language: Language) =>
   (intls[language] ??= createIntl(
     {
-      locale: language === 'ar' ? 'ar-u-nu-latn' : language,
+      locale: language === 'ar' ? 'ar-EH-u-nu-latn' : language,
       messages: catalogues[language](),
     },
     cache,
@@ -44,6 +47,13 @@ export type Translate = (
   values?: Record<string, string | number>,
 ) => string;
 
+/**
+ * Text takes the direction of its first letter. Letters inside isolates do not
+ * count, so text that we put together from isolates is told its direction.
+ */
+const isolatedInArabic = (text: string) =>
+  `${/[\u2066-\u2068]/.test(text) ? '\u2067' : '\u2068'}${text}\u2069`;
+
 /** In Arabic each text value is isolated, so an address or a name keeps its own order. */
 export const useTranslate = (): Translate => {
   const intl = useIntl();
@@ -56,7 +66,7 @@ export const useTranslate = (): Translate => {
           ? Object.fromEntries(
               Object.entries(values).map(([name, value]) => [
                 name,
-                typeof value === 'string' ? `\u2068${value}\u2069` : value,
+                typeof value === 'string' ? isolatedInArabic(value) : value,
               ]),
             )
           : values,

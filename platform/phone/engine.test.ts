@@ -12,7 +12,7 @@ test.each([
   ['ru', 22, 'few'],
   ['ru', 11, 'many'],
   ['ar', 2, 'two'],
-  ['ar-u-nu-latn', 0, 'zero'],
+  ['ar-EH-u-nu-latn', 0, 'zero'],
   ['es', 1, 'one'],
 ])('in %s, %i takes the plural form "%s"', (locale, n, form) => {
   const forms = ['zero', 'one', 'two', 'few', 'many', 'other'].map(
