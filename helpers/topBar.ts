@@ -38,7 +38,7 @@ export const useTopBar = ({title, action, cancel}: TopBar) => {
   handlers.current = {action, cancel};
 
   const {label: actionLabel, disabled} = action ?? {};
-  const cancelLabel = cancel?.label;
+  const {label: cancelLabel, disabled: cancelDisabled} = cancel ?? {};
   useEffect(() => {
     Navigation.mergeOptions(id, {
       topBar: {
@@ -47,14 +47,18 @@ export const useTopBar = ({title, action, cancel}: TopBar) => {
           ? [button('action', actionLabel, disabled)]
           : [],
         // An empty list would take Android's back arrow away.
-        ...(cancelLabel && {leftButtons: [button('cancel', cancelLabel)]}),
+        ...(cancelLabel && {
+          leftButtons: [button('cancel', cancelLabel, cancelDisabled)],
+          // Android would bring the arrow back when the phone turns.
+          backButton: {visible: false},
+        }),
       },
       ...(cancelLabel && {
         popGesture: false,
         hardwareBackButton: {popStackOnPress: false},
       }),
     });
-  }, [id, title, actionLabel, disabled, cancelLabel]);
+  }, [id, title, actionLabel, disabled, cancelLabel, cancelDisabled]);
 
   useEffect(() => {
     const listener =
