@@ -2,7 +2,7 @@ import {useState} from 'react';
 import type {FC, Ref} from 'react';
 import {TextInput} from 'react-native';
 import type {TextInputProps} from 'react-native';
-import {useRightToLeft} from '../../helpers/locale';
+import {useRightToLeft, useTranslate} from '../../helpers/locale';
 import {
   space,
   themedStyles,
@@ -10,6 +10,7 @@ import {
   useColours,
 } from '../../helpers/theme';
 import {typeScale} from '../AppText';
+import {common} from '../messages';
 import {Labelled} from './Labelled';
 import type {LabelledProps} from './Labelled';
 
@@ -62,6 +63,7 @@ export const TextBox: FC<TextBoxProps> = ({
   onBlur,
   ...input
 }) => {
+  const t = useTranslate();
   const styles = useLook();
   const colours = useColours();
   const rightToLeft = useRightToLeft();
@@ -74,6 +76,8 @@ export const TextBox: FC<TextBoxProps> = ({
         {...keyboards[content]}
         {...input}
         aria-label={label}
+        // iOS's number pads have no key to close them, and cover the footer.
+        inputAccessoryViewButtonLabel={t(common.ok)}
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => {
