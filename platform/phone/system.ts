@@ -2,6 +2,11 @@ import {AppState, Linking, Platform} from 'react-native';
 import {getModel, getVersion} from 'react-native-device-info';
 import type {PhoneSystem} from '../system';
 
+// Screens ask on every change of state, and Hermes builds a native formatter to
+// answer. The user can change the locale only while outside the app.
+let locale: string | undefined;
+AppState.addEventListener('change', () => (locale = undefined));
+
 export const phoneSystem: PhoneSystem = {
   os: Platform.OS === 'ios' ? 'ios' : 'android',
   // Getters, so that start-up does not wait for the library.
@@ -11,7 +16,7 @@ export const phoneSystem: PhoneSystem = {
   get appVersion() {
     return getVersion();
   },
-  locale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
+  locale: () => (locale ??= new Intl.DateTimeFormat().resolvedOptions().locale),
   onBackground(listener) {
     // Not on `inactive`, which on iOS includes the local network prompt.
     const subscription = AppState.addEventListener('change', state => {
