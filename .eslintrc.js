@@ -17,6 +17,46 @@ const border = (files, barred, excludedFiles = []) => ({
 });
 const plain = [...offPhone, ...hostCode, ...ui];
 
+/** Node, browsers and the type checker have these; a phone lacks them, or has a part. */
+const message = 'Hermes and React Native do not provide this in full.';
+const missingGlobals = [
+  ...['structuredClone', 'Buffer', 'URL', 'WebAssembly', 'document'],
+  ...['ReadableStream', 'CompressionStream', 'DecompressionStream'],
+];
+const missingMembers = {
+  AbortSignal: ['abort', 'any', 'timeout'],
+  signal: ['reason'],
+  Intl: ['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['withResolvers'],
+  crypto: ['randomUUID', 'subtle'],
+};
+const missingMethods = [
+  ...['toSorted', 'throwIfAborted', 'formatToParts', 'formatNumberToParts'],
+  ...['formatDisplayName', 'formatList', 'formatRelativeTime'],
+];
+const onPhone = {
+  files: [
+    'index.js',
+    '{views,components,helpers,store,services,reports,devices,domain,platform}/**',
+  ],
+  excludedFiles: tests,
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...missingGlobals.map(name => ({name, message})),
+    ],
+    'no-restricted-properties': [
+      'error',
+      ...missingMethods.map(property => ({property, message})),
+      ...Object.entries(missingMembers).flatMap(([object, properties]) =>
+        properties.map(property => ({object, property, message})),
+      ),
+    ],
+  },
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -36,6 +76,7 @@ module.exports = {
     },
     {files: tests, env: {jest: true, node: true}},
     {files: ['scripts/**', 'desktop/**', 'bench/**'], env: {node: true}},
+    onPhone,
     border(['index.js', 'platform/phone/**'], [...offPhone, 'node:*']),
     border(
       ['views/**', 'components/**', 'helpers/**'],
