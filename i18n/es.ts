@@ -392,7 +392,7 @@ export const es: Catalogue = {
   'line.form.latencyMs': 'Latencia (ms)',
   'line.form.lossPct': 'Pérdida de paquetes (%)',
   'line.form.replaces': 'Al guardar se sustituye la medición del {at}.',
-  'line.form.title': 'Valores de la línea',
+  'line.form.title': 'Línea',
   'line.form.upMbps': 'Subida (Mbps)',
   'line.intro':
     'Sitúese cerca del router, en la Wi-Fi del sitio. La prueba ocupa la línea unos 25 segundos.',

@@ -382,7 +382,7 @@ export const ru: Catalogue = {
   'line.form.latencyMs': 'Задержка (ms)',
   'line.form.lossPct': 'Потери пакетов (%)',
   'line.form.replaces': 'При сохранении замер от {at} будет заменён.',
-  'line.form.title': 'Данные канала',
+  'line.form.title': 'Канал',
   'line.form.upMbps': 'Отдача (Mbps)',
   'line.intro':
     'Встаньте рядом с роутером, в сети Wi-Fi объекта. Тест занимает канал примерно на 25 секунд.',
