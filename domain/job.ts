@@ -155,6 +155,7 @@ const replacementSchema = v.object({
   pointId: id,
   oldSerial: v.optional(line),
   oldMac: v.optional(line),
+  oldMacInferred: v.optional(v.boolean()),
   oldModel: v.optional(line),
   reason: note,
   at: moment,

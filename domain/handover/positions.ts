@@ -50,8 +50,8 @@ export const takeOut = (
       id: newId(),
       pointId,
       oldSerial: serialOf(old),
-      // A replacement has no way to say that a MAC was inferred.
-      oldMac: old.macInferred ? undefined : old.deviceMac,
+      oldMac: old.deviceMac,
+      oldMacInferred: old.macInferred,
       oldModel: old.model,
       reason,
       at,

@@ -94,3 +94,20 @@ test('a position is left out with a reason, which completes the handover, and is
   see('Scan label');
   expect(saved().points[1].leftOutReason).toBeUndefined();
 });
+
+test('a replaced unit known only by an inferred MAC keeps it, as inferred', async () => {
+  const mac = 'ec:71:db:00:00:01';
+  const {saved} = await openHandover(
+    buildJob(1, {
+      handovers: [linkedAt(1, {deviceMac: mac, macInferred: true})],
+    }),
+  );
+  await press('Position 1');
+  await press('Replace');
+  await type('Reason', 'Dead');
+  await press('Save');
+  see(`MAC address (inferred) ${mac}`);
+  expect(saved().replacements).toMatchObject([
+    {oldMac: mac, oldMacInferred: true},
+  ]);
+});

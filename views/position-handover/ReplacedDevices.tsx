@@ -6,6 +6,7 @@ import {SwipeRow} from '../../components/SwipeRow';
 import type {Replacement} from '../../domain/job';
 import {shownMoment, useTranslate} from '../../helpers/locale';
 import {useJobFile} from '../../store/jobs';
+import {unitMessages} from '../unit/messages';
 import {identifierLines} from '../unit/unitWords';
 import {useHandoverEdit} from '../unit/useHandoverEdit';
 import {messages} from './messages';
@@ -20,6 +21,19 @@ export const ReplacedDevices: FC<{jobId: string; pointId: string}> = ({
   const replaced = useJobFile(jobId).replacements.filter(
     old => old.pointId === pointId,
   );
+
+  const nameOf = ({
+    oldSerial,
+    oldMac,
+    oldMacInferred,
+    oldModel,
+  }: Replacement) => {
+    const name =
+      identifierLines(oldSerial ?? oldMac ?? oldModel) || t(common.unknown);
+    return !oldSerial && oldMacInferred
+      ? `${t(unitMessages.macInferred)}\n${name}`
+      : name;
+  };
 
   const remove = async (old: Replacement) => {
     const wanted = await confirm({
@@ -41,10 +55,7 @@ export const ReplacedDevices: FC<{jobId: string; pointId: string}> = ({
           {replaced.map(old => (
             <SwipeRow
               key={old.id}
-              title={
-                identifierLines(old.oldSerial ?? old.oldMac ?? old.oldModel) ||
-                t(common.unknown)
-              }
+              title={nameOf(old)}
               detail={`${shownMoment(old.at)}\n${old.reason}`}
               onDelete={() => remove(old)}
             />
