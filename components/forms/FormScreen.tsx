@@ -2,12 +2,10 @@ import {FormikProvider} from 'formik';
 import type {FormikContextType} from 'formik';
 import type {PropsWithChildren} from 'react';
 import {useTranslate} from '../../helpers/locale';
-import {useNavigation} from '../../helpers/navigation';
-import {useDialogs} from '../dialogs';
 import {common} from '../messages';
 import {Screen} from '../Screen';
 import type {ScreenProps} from '../Screen';
-import {messages} from './messages';
+import {useLeaveForm} from './useLeaveForm';
 
 interface FormScreenProps<Values> extends Pick<
   ScreenProps,
@@ -16,39 +14,27 @@ interface FormScreenProps<Values> extends Pick<
   form: FormikContextType<Values>;
   /** "Save" unless given. */
   submitLabel?: string;
+  /** "Cancel" unless given. */
+  leaveLabel?: string;
 }
 
 /** Cancel and Save in the top bar. Leaving an edited form asks first. */
 export const FormScreen = <Values,>({
   form,
   submitLabel,
+  leaveLabel,
   ...screen
 }: PropsWithChildren<FormScreenProps<Values>>) => {
   const t = useTranslate();
-  const navigation = useNavigation();
-  const {confirm} = useDialogs();
-
-  const leave = async () => {
-    const mayLeave =
-      !form.dirty ||
-      (await confirm({
-        title: t(messages['discard.title']),
-        confirm: t(messages['discard.confirm']),
-        cancel: t(messages['discard.keep']),
-        destructive: true,
-      }));
-    if (mayLeave) {
-      await navigation.back();
-    }
-  };
+  const leave = useLeaveForm(form);
 
   return (
     <FormikProvider value={form}>
       <Screen
         {...screen}
         cancel={{
-          label: t(common.cancel),
-          onPress: () => form.isSubmitting || leave(),
+          label: leaveLabel ?? t(common.cancel),
+          onPress: leave,
         }}
         action={{
           label: submitLabel ?? t(common.save),

@@ -4,18 +4,16 @@ import {View} from 'react-native';
 import * as yup from 'yup';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
-import {useDialogs} from '../../components/dialogs';
 import {EmptyState} from '../../components/EmptyState';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {messages as formMessages} from '../../components/forms/messages';
 import {useRules} from '../../components/forms/rules';
 import {useForm} from '../../components/forms/useForm';
+import {useLeaveForm} from '../../components/forms/useLeaveForm';
 import {Block, Inline} from '../../components/layout';
 import {Screen} from '../../components/Screen';
 import {unitOfDevice, unitOfLabel} from '../../domain/handover/unit';
 import type {Handover} from '../../domain/job';
 import {useTranslate} from '../../helpers/locale';
-import {useNavigation} from '../../helpers/navigation';
 import {space, themedStyles} from '../../helpers/theme';
 import type {CameraProblem} from '../../platform/nativeViews';
 import {lookUpUnit} from '../../store/handover';
@@ -47,9 +45,7 @@ export const LinkDevices: FC<LinkDevicesProps> = ({
 }) => {
   const t = useTranslate();
   const styles = useLook();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const {confirm} = useDialogs();
   const linking = useLinking(jobId, pointId);
   const [method, setMethod] = useState(firstMethod);
   const [problem, setProblem] = useState<CameraProblem>();
@@ -74,22 +70,11 @@ export const LinkDevices: FC<LinkDevicesProps> = ({
   };
 
   const title = t(messages.title);
-  const leave = async () => {
-    const mayLeave =
-      !form.dirty ||
-      (await confirm({
-        title: t(formMessages['discard.title']),
-        confirm: t(formMessages['discard.confirm']),
-        cancel: t(formMessages['discard.keep']),
-        destructive: true,
-      }));
-    if (mayLeave) {
-      await navigation.back();
-    } else {
-      setMethod('typed');
-    }
+  const leave = useLeaveForm(form);
+  const done = {
+    label: t(messages.done),
+    onPress: async () => (await leave()) || setMethod('typed'),
   };
-  const done = {label: t(messages.done), onPress: leave};
   const footer = linking.last && <LastLink {...linking} />;
   if (!linking.point) {
     return (
@@ -133,6 +118,7 @@ export const LinkDevices: FC<LinkDevicesProps> = ({
         title={title}
         form={form}
         submitLabel={t(messages.link)}
+        leaveLabel={done.label}
         footer={footer}>
         {header}
         {problem && <CameraNotice problem={problem} />}
