@@ -7,7 +7,7 @@ import type {Unit} from './unit';
 
 export type Units = Pick<JobFile, 'handovers' | 'equipment'>;
 
-const isNetworked = (item: Equipment) => item.kind !== 'disk';
+export const isNetworked = (item: Equipment) => item.kind !== 'disk';
 
 export const checkableUnits = ({handovers, equipment}: Units): Unit[] => [
   ...handovers,

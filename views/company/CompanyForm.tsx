@@ -21,6 +21,7 @@ import {
 } from '../../store/company';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {StorageNotice} from '../storage-notice/StorageNotice';
+import {identifierRule} from '../unit/fieldRules';
 import {messages} from './messages';
 
 export const CompanyForm: FC = () => {
@@ -28,18 +29,18 @@ export const CompanyForm: FC = () => {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const {files} = useApp().platform;
-  const {text} = useRules();
+  const rules = useRules();
   const company = useAppSelector(state => state.settings.company);
   useEffect(() => () => void dispatch(removeUnusedLogos()), [dispatch]);
 
   const form = useForm({
     initialValues: {...company, logoUri: company.logoUri ?? ''},
     schema: yup.object({
-      name: text(),
-      address: text(),
-      phone: text(),
+      name: rules.text(),
+      address: rules.text(),
+      phone: identifierRule(rules),
       // Loose, because an address may be in any script.
-      email: text().matches(/\S@\S/, {
+      email: identifierRule(rules).matches(/\S@\S/, {
         excludeEmptyString: true,
         message: t(messages['email.wrong'], {example: 'office@example.com'}),
       }),

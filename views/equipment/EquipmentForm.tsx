@@ -8,6 +8,7 @@ import {FormScreen} from '../../components/forms/FormScreen';
 import {useRules} from '../../components/forms/rules';
 import {useForm} from '../../components/forms/useForm';
 import {Inline} from '../../components/layout';
+import {isNetworked} from '../../domain/handover/networkCheck';
 import {retyped, unitOfDevice, unitOfLabel} from '../../domain/handover/unit';
 import type {Unit} from '../../domain/handover/unit';
 import {upsert} from '../../domain/handover/upsert';
@@ -71,6 +72,9 @@ export const EquipmentForm: FC<{jobId: string; equipmentId?: string}> = ({
         }));
       if (agreed) {
         const item = {...unit, id, kind, notes: notes || undefined};
+        if (!isNetworked(item)) {
+          delete item.networkCheck;
+        }
         await dispatch(editJob(jobId, draft => upsert(draft.equipment, item)));
         await navigation.back();
       }

@@ -1,6 +1,7 @@
 import {labelOf} from '../../stand-ins/labels';
 import {shopDevices} from '../../stand-ins/site/shop';
 import {
+  dontSee,
   holdUpCode,
   press,
   see,
@@ -69,4 +70,21 @@ test('a doubtful code is confirmed once, at the camera', async () => {
   await press('Use this serial');
   await press('Save');
   expect(saved().equipment[0].deviceSerial).toBe('311315987');
+});
+
+test('what turns out to be a disk drops its network check', async () => {
+  const networkCheck = {result: 'unconfirmed', at: '2027-01-06T10:00:00Z'};
+  await openHandover(
+    buildJob(1, {
+      equipment: [
+        {id: 'e', kind: 'recorder', deviceSerial: 'K00000001', networkCheck},
+      ],
+    }),
+  );
+  await press('Other equipment');
+  await press('Recorder');
+  await press('Kind: Disk');
+  await press('Save');
+  see('Disk');
+  dontSee('Could not be confirmed');
 });

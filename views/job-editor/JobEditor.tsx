@@ -13,23 +13,25 @@ import type {Job} from '../../domain/job';
 import {timestamp} from '../../domain/time';
 import {useApp} from '../../helpers/app';
 import {useTranslate} from '../../helpers/locale';
+import type {Translate} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/navigation';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {addJob, editJob} from '../../store/jobs';
 import {selectLastTechnician} from '../../store/jobsSlice';
+import {identifierRule, modelRule} from '../unit/fieldRules';
 import {bitrateRules} from './bitrateRules';
 import {messages} from './messages';
 
-const jobRules = (rules: Rules) => {
+const jobRules = (rules: Rules, t: Translate) => {
   const {text, whole, required} = rules;
   const {mainKbps, subKbps} = bitrateRules(rules);
   return yup.object({
     customer: text().required(required),
     address: text(),
-    phone: text(),
+    phone: identifierRule(rules),
     technician: text(),
     recordingMethod: yup.string().oneOf(recordingMethods).required(),
-    cameraModel: text(),
+    cameraModel: modelRule(t, rules),
     mainKbps: mainKbps.required(required),
     subKbps: subKbps.required(required),
     headroomPct: whole(0, 200).required(required),
@@ -66,7 +68,7 @@ export const JobEditor: FC<JobEditorProps> = ({job, onCreated}) => {
 
   const form = useForm({
     initialValues: fieldsOf(job ?? {technician}),
-    schema: jobRules(useRules()),
+    schema: jobRules(useRules(), t),
     async onSubmit(values) {
       const createdAt = timestamp(clock.now());
       await dispatch(

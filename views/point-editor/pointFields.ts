@@ -8,6 +8,7 @@ import {limits} from '../../domain/limits';
 import type {PointDetails} from '../../domain/pointEdits';
 import type {Translate} from '../../helpers/locale';
 import {bitrateRules} from '../job-editor/bitrateRules';
+import {modelRule} from '../unit/fieldRules';
 import {messages} from './messages';
 
 export const fieldsOf = (point: Partial<Point>, photos: Photo[]) => {
@@ -44,7 +45,7 @@ export const pointRules = (rules: Rules, t: Translate) =>
       },
       t(messages['coordinates.wrong'], {example: '38.4237, 27.1428'}),
     ),
-    cameraOverride: rules.text(),
+    cameraOverride: modelRule(t, rules),
     ...bitrateRules(rules),
   });
 

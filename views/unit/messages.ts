@@ -11,7 +11,7 @@ export const unitMessages = scopedMessages('unit', {
   needsIdentity: 'Enter the serial number or the MAC address.',
   needsAnything: 'Enter the serial number, the model or the MAC address.',
   wholeLabel:
-    'That is a whole label, which may hold a password. Paste it as the serial number instead.',
+    'That is a whole label, which may hold a password. Enter the model alone.',
   scanLabel: 'Scan label',
   fromNetwork: 'From network',
 

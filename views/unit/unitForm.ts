@@ -3,10 +3,10 @@ import type {Rules} from '../../components/forms/rules';
 import {serialOf} from '../../domain/handover/unit';
 import type {TypedUnit, Unit} from '../../domain/handover/unit';
 import type {LabelDoubt, LabelReading} from '../../domain/labels/label';
-import {isWholeLabel, readTypedSerial} from '../../domain/labels/readLabel';
-import {cleanTyped} from '../../domain/typed';
+import {readTypedSerial} from '../../domain/labels/readLabel';
 import type {Translate} from '../../helpers/locale';
 import {labelMessages} from '../label-scanner/messages';
+import {modelRule} from './fieldRules';
 import {unitMessages} from './messages';
 
 export const unitValues = (unit: Unit = {}) => ({
@@ -57,19 +57,13 @@ export const unitFieldRules = (
       })
     );
   }),
-  model: rules
-    .text()
-    .test(
-      'model',
-      t(unitMessages.wholeLabel),
-      (text = '') => !isWholeLabel(text),
-    ),
+  model: modelRule(t, rules),
   mac: rules.mac(),
   ip: rules.ip(),
 });
 
 export const typedUnit = (
-  {serial, model = '', mac, ip}: Partial<UnitValues>,
+  {serial, model, mac, ip}: Partial<UnitValues>,
   known?: Unit,
 ): {unit: TypedUnit; doubt?: LabelDoubt} => {
   const {label, doubt} = readSerial(serial, known) ?? {};
@@ -77,7 +71,7 @@ export const typedUnit = (
     doubt,
     unit: {
       deviceSerial: label?.serial,
-      model: cleanTyped(model) || label?.model,
+      model: model || label?.model,
       deviceMac: mac ?? label?.mac,
       deviceIp: ip,
     },
