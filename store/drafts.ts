@@ -1,11 +1,16 @@
 /** A report before it is issued: its draft, its preview and its signatures. */
 import type {JobFile, Photo, ReportOptions, Signature} from '../domain/job';
 import {timestamp} from '../domain/time';
+import type {Files} from '../platform/files';
 import type {Platform} from '../platform/platform';
 import {prepareDraft, writePreview} from '../reports';
 import type {Draft, IssueDetails, Work} from '../reports';
+import {logoPath} from './company';
+import {smallCopyPath} from './job-storage/photoFiles';
+import {jobCache} from './job-storage/revisions';
 import {editJob, jobFolder} from './jobs';
 import type {Thunk} from './store';
+import {tidyUp} from './tidyUp';
 
 export const parties = ['customer', 'technician'] as const;
 export type Party = (typeof parties)[number];
@@ -19,10 +24,6 @@ export interface ReadDraft {
 /** Past this, many mail servers refuse a PDF. */
 export const largePdfBytes = 20_000_000;
 const smallPhoto = {maxSide: 800, quality: 60};
-
-/** Goes with the job when it is deleted. */
-export const jobCache = ({files}: Platform, jobId: string) =>
-  `${files.cacheDir}/jobs/${jobId}`;
 
 /** The record that a new one of this type revises. */
 export const currentRecord = (
@@ -40,7 +41,7 @@ export const nextIssue = (file: JobFile, {clock}: Platform): IssueDetails => ({
 const smallerCopies =
   (platform: Platform, jobId: string) => async (photo: Photo, path: string) => {
     const {files, pictures} = platform;
-    const copy = `${jobCache(platform, jobId)}/small/${photo.id}.jpg`;
+    const copy = smallCopyPath(files, jobId, photo);
     if ((await files.size(copy)) === undefined) {
       const partial = `${copy}.part`;
       await files.remove(partial);
@@ -50,20 +51,25 @@ const smallerCopies =
     return copy;
   };
 
+/** Photos are read through `files`: see `rememberingPhotos`. */
 export const draftReport =
-  (jobId: string, options: ReportOptions, work: Work): Thunk<Promise<Draft>> =>
+  (
+    jobId: string,
+    options: ReportOptions,
+    files: Files,
+    work: Work,
+  ): Thunk<Promise<Draft>> =>
   (_dispatch, getState, {platform}) => {
     const {jobs, settings} = getState();
     const file = jobs.open[jobId];
     const {company, units} = settings;
     return prepareDraft(
-      platform,
+      {...platform, files},
       {
         file,
-        folder: jobFolder(platform.files, jobId),
+        folder: jobFolder(files, jobId),
         company,
-        logoPath:
-          company.logoUri && `${platform.files.dataDir}/${company.logoUri}`,
+        logoPath: company.logoUri && logoPath(files, company.logoUri),
         units,
         options,
         replaces: currentRecord(file, options.type)?.reportId,
@@ -75,13 +81,22 @@ export const draftReport =
     );
   };
 
+const previewFolder = (files: Files, jobId: string) =>
+  `${jobCache(files, jobId)}/preview`;
+
+/** A preview is as large as the record, and holds signatures and photos that may since be gone. */
+export const removePreview =
+  (jobId: string): Thunk<Promise<void>> =>
+  (_dispatch, _getState, {platform: {files}}) =>
+    tidyUp(files.remove(previewFolder(files, jobId)));
+
 /** Resolves to the preview's path: a new one each time, so that a viewer reloads. */
 export const previewReport =
   (jobId: string, draft: Draft, work: Work): Thunk<Promise<string>> =>
-  async (_dispatch, getState, {platform}) => {
-    const folder = `${jobCache(platform, jobId)}/preview`;
+  async (dispatch, getState, {platform}) => {
+    const folder = previewFolder(platform.files, jobId);
     const path = `${folder}/${platform.clock.now().getTime()}.pdf`;
-    await platform.files.remove(folder);
+    await dispatch(removePreview(jobId));
     await writePreview(
       platform,
       draft,

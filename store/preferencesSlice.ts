@@ -1,7 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import type {ReadProblem} from './formats';
-import type {Thunk} from './store';
+import type {RootState, Thunk} from './store';
 
 export type PreferencesProblem = ReadProblem | 'slow' | 'notSaved';
 
@@ -15,6 +15,10 @@ export const preferencesSlice = createSlice({
     },
   },
 });
+
+/** False while the app runs on defaults in place of what is stored. */
+export const selectPreferencesRead = ({preferences: {problem}}: RootState) =>
+  problem === undefined || problem === 'notSaved';
 
 export const retryPreferences =
   (): Thunk<Promise<void>> =>

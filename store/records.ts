@@ -1,9 +1,10 @@
 /** Issued records: freezing a draft into one, and getting it off the phone. */
 import type {IssuedRecord} from '../domain/job';
 import {timestamp} from '../domain/time';
-import {issueRecord, reportIdOf, rewriteRecord} from '../reports';
+import {issueRecord, ReportError, reportIdOf, rewriteRecord} from '../reports';
 import type {Draft, Work} from '../reports';
-import {jobCache, nextIssue} from './drafts';
+import {nextIssue} from './drafts';
+import {jobCache} from './job-storage/revisions';
 import {editJob, jobFolder} from './jobs';
 import {spendCredit} from './rewards';
 import type {Thunk} from './store';
@@ -64,7 +65,11 @@ export const exportRecord =
   ): Thunk<Promise<boolean>> =>
   async (dispatch, _getState, {platform}) => {
     const kept = `${jobFolder(platform.files, jobId)}/${record.fileUri}`;
-    const path = clean ? `${jobCache(platform, jobId)}/clean.pdf` : kept;
+    const path = clean ? `${jobCache(platform.files, jobId)}/clean.pdf` : kept;
+    // A flat battery just after issuing can leave it cut short.
+    if ((await platform.files.size(kept)) !== record.bytes) {
+      throw new ReportError('altered', 'the kept PDF is missing or cut short');
+    }
     if (clean) {
       await rewriteRecord(platform, {from: kept, path, watermark: false}, work);
     }

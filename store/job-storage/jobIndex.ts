@@ -10,6 +10,7 @@ import type {Files} from '../../platform/files';
 import {problemOf, readProblems} from '../formats';
 import {tidyUp} from '../tidyUp';
 import {
+  jobCache,
   jobFolder,
   jobsFolder,
   readRevision,
@@ -84,7 +85,7 @@ export const createJobIndex = (files: Files) => {
 
   const finishDeleting = async (id: string) => {
     await files.remove(jobFolder(files, id));
-    await files.remove(`${files.cacheDir}/jobs/${id}`);
+    await files.remove(jobCache(files, id));
     await files.remove(`${deletedFolder}/${id}`);
   };
 

@@ -1,7 +1,7 @@
 import type {JobFile, Photo} from '../../domain/job';
 import type {Files} from '../../platform/files';
 import {tidyUp} from '../tidyUp';
-import {jobFolder} from './revisions';
+import {jobCache, jobFolder} from './revisions';
 
 export const photosFolder = 'photos';
 
@@ -10,6 +10,13 @@ export const photoPath = (
   jobId: string,
   {fileUri}: Pick<Photo, 'fileUri'>,
 ) => `${jobFolder(files, jobId)}/${fileUri}`;
+
+/** Where the copy for a report with smaller photos is kept. */
+export const smallCopyPath = (
+  files: Files,
+  jobId: string,
+  {fileUri}: Pick<Photo, 'fileUri'>,
+) => `${jobCache(files, jobId)}/small/${fileUri}`;
 
 /** The photo files that are on disk, named as a photo's `fileUri` is. */
 export const storedPhotos = async (files: Files, jobId: string) =>
@@ -25,6 +32,8 @@ export const removeUnusedPhotos = async (
 ) => {
   const used = new Set(photos.map(photo => photo.fileUri));
   for (const fileUri of fileUris.filter(uri => !used.has(uri))) {
-    await tidyUp(files.remove(photoPath(files, job.id, {fileUri})));
+    for (const pathOf of [photoPath, smallCopyPath]) {
+      await tidyUp(files.remove(pathOf(files, job.id, {fileUri})));
+    }
   }
 };

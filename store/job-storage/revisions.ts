@@ -15,6 +15,10 @@ export const jobsFolder = (files: Files) => `${files.dataDir}/jobs`;
 export const jobFolder = (files: Files, jobId: string) =>
   `${jobsFolder(files)}/${jobId}`;
 
+/** Holds a job's temporary files, and goes with it. */
+export const jobCache = (files: Files, jobId: string) =>
+  `${files.cacheDir}/jobs/${jobId}`;
+
 const unfinished = 'job.part';
 
 /** Nothing here can flush the disk, so a flat battery may still empty the newest file. */

@@ -5,10 +5,10 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import {pass, press, type, until} from './app';
 
-export const drawSignature = async () => {
+export const drawSignature = async (top = 80) => {
   const points = [40, 200, 360, 520, 680].map((x, index) => ({
     x,
-    y: index % 2 ? 80 : 300,
+    y: index % 2 ? top : 300,
   }));
   act(() => fireGestureHandler(getByGestureTestId('signature'), points));
   await pass();

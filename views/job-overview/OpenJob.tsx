@@ -16,6 +16,7 @@ import {
 import {useTranslate} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/navigation';
 import {useRoomForPoint} from '../point-editor/useRoomForPoint';
+import {IssuedRecords} from '../reports/IssuedRecords';
 import {SiteFacts} from '../site-measurement/SiteFacts';
 import {JobHeading} from './JobHeading';
 import {messages} from './messages';
@@ -75,6 +76,7 @@ export const OpenJob: FC<{file: JobFile}> = ({file}) => {
         ListHeaderComponent={
           <Padded>
             <JobHeading file={file} />
+            <IssuedRecords brief file={file} />
             <UploadCard file={file} />
             <Block header={t(messages.positions, {count: rows.length})}>
               {rows.length === 0 && (

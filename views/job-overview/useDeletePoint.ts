@@ -1,5 +1,6 @@
 import {useDialogs} from '../../components/dialogs';
 import {common} from '../../components/messages';
+import {serialOf} from '../../domain/handover/unit';
 import type {JobFile, Point} from '../../domain/job';
 import {removePoint} from '../../domain/pointEdits';
 import {useTranslate} from '../../helpers/locale';
@@ -23,7 +24,7 @@ export const useDeletePoint = (jobId: string, {id, name}: Point) => {
     const lost = [
       ...file.handovers.filter(here).map(unit =>
         t(messages['delete.device'], {
-          device: unit.deviceSerial ?? unit.deviceMac ?? unit.deviceIp ?? '',
+          device: serialOf(unit) ?? unit.deviceMac ?? unit.deviceIp ?? '',
         }),
       ),
       ...(['photos', 'readings', 'replacements'] as const)

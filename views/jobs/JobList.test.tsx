@@ -61,7 +61,7 @@ test('acceptance check 12: deleting a job takes its photos off the disk', async 
   );
 });
 
-test('deleting names the signed records, and Cancel keeps the job', async () => {
+test('deleting names every issued record, and Cancel keeps the job', async () => {
   const record = {
     type: 'acceptance',
     language: 'en',
@@ -83,8 +83,9 @@ test('deleting names the signed records, and Cancel keeps the job', async () => 
   await launch({files, phone});
   await tab('jobs');
   await swipeToDelete('Example Market');
-  see(/signed records go with it: A-02 A-03 \(never shared/);
-  dontSee(/A-01/);
+  see(
+    /go with it: • A-01 · Never shared.* • A-02 · Signed • A-03 · Signed · Never shared/,
+  );
   await press('Cancel');
   see('Example Market');
 });
@@ -157,4 +158,17 @@ test('a list that cannot be read is not shown as empty', async () => {
   dontSee('Create your first job');
   await press('Retry');
   see('Example Market');
+});
+
+test('a phone number and a model typed on an Arabic keyboard are stored as clean ones', async () => {
+  const {store} = await launch();
+  await tab('jobs');
+  await press('New job');
+  await type('Customer', 'Example Market');
+  await type('Phone', '\u202a+٩٦٦ ٥٥٥ ٠١٠٠\u202c');
+  await type('Camera model', 'DS\u2013٢CD٢١٤٣');
+  await press('Save');
+  expect(Object.values(store.getState().jobs.open)).toMatchObject([
+    {job: {phone: '+966 555 0100', cameraModel: 'DS-2CD2143'}},
+  ]);
 });

@@ -20,8 +20,8 @@ export const messages = scopedMessages('jobs', {
   'delete.title': 'Delete “{customer}”?',
   'delete.text':
     'Its positions, photos, readings and reports are removed from this phone. This cannot be undone.',
-  'delete.signed': 'These signed records go with it:',
-  'delete.neverShared': '{reportId} (never shared: this is the only copy)',
+  'delete.issued': 'These issued documents go with it:',
+  'delete.onlyCopy': 'Never shared: this is the only copy',
   'delete.unknown': 'It cannot be read, so it may hold signed records.',
   'delete.failed.title': 'Not everything was deleted',
   'delete.failed.text':

@@ -5,29 +5,33 @@ import {leftToRight} from '../../domain/language';
 import {useTranslate} from '../../helpers/locale';
 import {useAppDispatch} from '../../store/hooks';
 import {deleteJob, peekJob} from '../../store/jobs';
+import {messages as reportMessages} from '../reports/messages';
 import {messages} from './messages';
 
-/** Asks first, naming the signed records that would go with the job. */
+/** Asks first, naming the issued records that would go with the job. */
 export const useDeleteJob = () => {
   const t = useTranslate();
   const dispatch = useAppDispatch();
   const {confirm, tell} = useDialogs();
 
-  const signedRecords = ({records}: JobFile) => {
-    const lines = records
-      .filter(record => record.signed)
-      .map(({reportId, sharedAt}) =>
-        sharedAt
-          ? leftToRight(reportId)
-          : t(messages['delete.neverShared'], {reportId}),
-      );
+  // All of them: one may be signed on paper, or by the technician alone.
+  const issuedRecords = ({records}: JobFile) => {
+    const lines = records.map(({reportId, signed, sharedAt}) =>
+      [
+        leftToRight(reportId),
+        signed && t(reportMessages['issued.signed']),
+        !sharedAt && t(messages['delete.onlyCopy']),
+      ]
+        .filter(Boolean)
+        .join(' · '),
+    );
     return lines.length > 0
-      ? [t(messages['delete.signed']), ...lines].join('\n')
+      ? [t(messages['delete.issued']), ...lines].join('\n• ')
       : '';
   };
 
   return async (jobId: string, customer: string) => {
-    const warning = await dispatch(peekJob(jobId)).then(signedRecords, () =>
+    const warning = await dispatch(peekJob(jobId)).then(issuedRecords, () =>
       t(messages['delete.unknown']),
     );
     const confirmed = await confirm({

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import type {FC} from 'react';
 import {Button} from '../../components/Button';
 import {useDialogs} from '../../components/dialogs';
@@ -10,7 +10,7 @@ import type {ReportOptions} from '../../domain/job';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/navigation';
 import type {Draft} from '../../reports';
-import {parties, previewReport} from '../../store/drafts';
+import {parties, previewReport, removePreview} from '../../store/drafts';
 import {useAppDispatch} from '../../store/hooks';
 import {useJobFile} from '../../store/jobs';
 import {issueReport} from '../../store/records';
@@ -52,6 +52,15 @@ export const ReportPreview: FC<ReportPreviewProps> = ({
   }, [runDrawing, dispatch, jobId, draft]);
   useEffect(draw, [draw]);
 
+  const closed = useRef(false);
+  useEffect(
+    () => () => {
+      closed.current = true;
+      void dispatch(removePreview(jobId));
+    },
+    [dispatch, jobId],
+  );
+
   const forSigning = options.type === 'acceptance';
   const issue = async () => {
     const onPaper = forSigning && parties.some(party => !signing?.[party]);
@@ -65,7 +74,8 @@ export const ReportPreview: FC<ReportPreviewProps> = ({
     const reportId =
       sure &&
       (await issuing.run(work => dispatch(issueReport(jobId, draft, work))));
-    if (reportId) {
+    // Going back at the last moment leaves the record in the job's list.
+    if (reportId && !closed.current) {
       await navigation.back();
       onIssued(reportId);
     }

@@ -1,44 +1,41 @@
 import type {FC} from 'react';
+import {AppText} from '../../components/AppText';
 import {Block, Rows} from '../../components/layout';
-import {ListRow} from '../../components/ListRow';
-import {languageNames, leftToRight} from '../../domain/language';
+import type {JobFile} from '../../domain/job';
 import {useTranslate} from '../../helpers/locale';
-import {useNavigation} from '../../helpers/navigation';
-import {useJobFile} from '../../store/jobs';
+import {currentRecord} from '../../store/drafts';
 import {messages} from './messages';
-import {RecordBadges} from './RecordBadges';
-import {useFileSize} from './useFileSize';
+import {RecordRow} from './RecordRow';
+
+interface IssuedRecordsProps {
+  file: JobFile;
+  /** Only counts the records that a later revision replaced. */
+  brief?: boolean;
+}
 
 /** Newest first; nothing for a job with none. */
-export const IssuedRecords: FC<{jobId: string}> = ({jobId}) => {
+export const IssuedRecords: FC<IssuedRecordsProps> = ({file, brief}) => {
   const t = useTranslate();
-  const navigation = useNavigation();
-  const fileSize = useFileSize();
-  const {records} = useJobFile(jobId);
+  const listed = file.records
+    .filter(record => !brief || record === currentRecord(file, record.type))
+    .reverse();
+  const earlier = file.records.filter(record => !listed.includes(record));
   return (
-    records.length > 0 && (
+    listed.length > 0 && (
       <Block header={t(messages['issued.header'])}>
         <Rows>
-          {[...records].reverse().map(record => (
-            <ListRow
-              key={record.reportId}
-              icon="file-pdf"
-              title={leftToRight(record.reportId)}
-              detail={[
-                t(messages[`type.${record.type}`]),
-                languageNames[record.language],
-                fileSize(record.bytes),
-              ].join(' · ')}
-              onPress={() =>
-                navigation.push('RecordView', {
-                  jobId,
-                  reportId: record.reportId,
-                })
-              }>
-              <RecordBadges record={record} all={records} />
-            </ListRow>
+          {listed.map(record => (
+            <RecordRow key={record.reportId} file={file} record={record} />
           ))}
         </Rows>
+        {earlier.length > 0 && (
+          <AppText kind="small" colour="muted">
+            {t(messages['issued.earlier'], {
+              count: earlier.length,
+              unshared: earlier.filter(({sharedAt}) => !sharedAt).length,
+            })}
+          </AppText>
+        )}
       </Block>
     )
   );

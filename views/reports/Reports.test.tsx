@@ -1,11 +1,11 @@
 import {act} from '@testing-library/react-native';
+import {sleep} from '../../platform/clock';
 import {verifyRecord} from '../../reports';
 import {bytesOfDataUri, plainDarkroom} from '../../stand-ins/pictures';
 import {editJob, jobFolder} from '../../store/jobs';
 import {
   back,
   dontSee,
-  launch,
   pass,
   press,
   see,
@@ -13,7 +13,12 @@ import {
   type,
   until,
 } from '../../tests/support/app';
-import {buildJob, openJob} from '../../tests/support/jobs';
+import {
+  jobId,
+  openReports,
+  photo,
+  stored,
+} from '../../tests/support/reportsScreen';
 import {
   issue,
   openPreview,
@@ -21,41 +26,13 @@ import {
   signOnScreen,
 } from '../../tests/support/signing';
 
-const at = '2027-01-06T14:00:00+03:00';
-const jobId = '3fa91c2e-0000-4000-8000-000000000000';
-const photo = {
-  id: 'photo-1',
-  pointId: 'point-1',
-  fileUri: 'photos/1.jpg',
-  phase: 'installed',
-};
-
-const openReports = async (parts = {}, options = {}) => {
-  const launched = await launch(options);
-  const {files} = launched;
-  await openJob(
-    launched,
-    buildJob(2, {
-      job: {id: jobId},
-      handovers: [
-        {
-          id: 'h1',
-          pointId: 'point-1',
-          deviceSerial: 'K12345678',
-          deviceIp: '192.168.1.21',
-          source: 'typed',
-          at,
-        },
-      ],
-      ...parts,
-    }),
-  );
-  await files.writeBytes(
-    `${jobFolder(files, jobId)}/${photo.fileUri}`,
-    bytesOfDataUri(plainDarkroom(files).scene(0)),
-  );
-  await press('Reports');
-  return launched;
+const enlargePhoto = async (files, bytes: number) => {
+  const path = `${jobFolder(files, jobId)}/${photo.fileUri}`;
+  const small = await files.readBytes(path);
+  const large = new Uint8Array(bytes);
+  large.set(small.subarray(0, -2));
+  large.set(small.subarray(-2), bytes - 2);
+  await files.writeBytes(path, large);
 };
 
 const verified = async ({app, files}, bytes) => {
@@ -70,8 +47,6 @@ const verified = async ({app, files}, bytes) => {
   }
   return result;
 };
-
-const stored = ({store}) => store.getState().jobs.open[jobId];
 
 test('a record signed on the screen is issued, shared, and verifies', async () => {
   const launched = await openReports({photos: [photo]});
@@ -165,6 +140,77 @@ test('a later record names the one it replaces, which stays as it was', async ()
   await press(firstId);
   see('Replaced');
   expect((await share(launched)).bytes).toEqual(first.bytes);
+
+  await back();
+  await back();
+  see(second.reportId);
+  dontSee(firstId);
+  see('Earlier revisions, under Reports: 1. Of those, never shared: 0.');
+});
+
+test('the overview lists a record that was never shared, and opens it', async () => {
+  const launched = await openReports();
+  await openPreview();
+  await issue();
+  await back();
+  await back();
+  see(/^Acceptance record · English · \d+ kB$/);
+  await press('Never shared');
+  expect((await share(launched)).name).toMatch(/-01.pdf$/);
+});
+
+test('a kept PDF that was cut short is not sent', async () => {
+  const launched = await openReports();
+  await openPreview();
+  await issue();
+  const [{fileUri}] = stored(launched).records;
+  await launched.files.writeText(
+    `${jobFolder(launched.files, jobId)}/${fileUri}`,
+    '%PDF',
+  );
+  expect(await share(launched)).toBeUndefined();
+  see(/stored PDF is missing or damaged/);
+  see('Never shared');
+});
+
+test('a photo is hashed once for all options, and a closed preview leaves no file', async () => {
+  const {files} = await openReports(
+    {photos: [photo]},
+    {adapt: ({platform}) => jest.spyOn(platform.files, 'sha256')},
+  );
+  await enlargePhoto(files, 10_000);
+  await until(/^Expected size/);
+  await type('Signer name', 'Customer 1');
+  await until(/^Expected size/);
+  await press('Report language: Türkçe');
+  await openPreview();
+  expect(
+    files.sha256.mock.calls.filter(([path]) => path.endsWith('.jpg')),
+  ).toHaveLength(1);
+  await back();
+  expect(files.paths().filter(path => path.startsWith('/cache'))).toEqual([]);
+});
+
+test('typing while smaller photos are being made is no fault', async () => {
+  const options = {
+    type: 'acceptance',
+    language: 'en',
+    includePhotos: true,
+    smallPhotos: true,
+  };
+  await openReports(
+    {photos: [photo], signing: {options}},
+    {
+      adapt({platform: {pictures}}) {
+        const {shrink} = pictures;
+        pictures.shrink = (...request) =>
+          sleep(1000).then(() => shrink(...request));
+      },
+    },
+  );
+  await pass(500);
+  await type('Signer name', 'Customer 1');
+  await until(/^Expected size/);
 });
 
 test('a full disk issues nothing and keeps the signatures', async () => {
@@ -209,17 +255,19 @@ test('smaller photos are offered only where the file would pass 20 MB', async ()
   await until(/^Expected size: \d+ kB/);
   dontSee('Smaller photos');
 
-  const large = new Uint8Array(21e6);
-  large.set(small.subarray(0, -2));
-  large.set(small.subarray(-2), large.length - 2);
-  await launched.files.writeBytes(
-    `${jobFolder(launched.files, jobId)}/${photo.fileUri}`,
-    large,
-  );
+  await enlargePhoto(launched.files, 21e6);
   await type('Signer name', 'Customer 1');
   await until('Expected size: 21 MB');
   await press('Smaller photos');
   await until(/^Expected size: \d+ kB/);
+
+  const copies = () =>
+    launched.files.paths().filter(path => path.includes('/small/'));
+  expect(copies()).toHaveLength(1);
+  await act(() =>
+    launched.store.dispatch(editJob(jobId, file => void (file.photos = []))),
+  );
+  expect(copies()).toEqual([]);
 });
 
 describe('the watermark', () => {

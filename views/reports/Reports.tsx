@@ -14,6 +14,7 @@ import type {Draft} from '../../reports';
 import {clearSignatures, currentRecord} from '../../store/drafts';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {useJobFile} from '../../store/jobs';
+import {StorageNotice} from '../storage-notice/StorageNotice';
 import {AcceptanceGaps} from './AcceptanceGaps';
 import {IssuedRecords} from './IssuedRecords';
 import {messages} from './messages';
@@ -43,16 +44,20 @@ export const Reports: FC<{jobId: string}> = ({jobId}) => {
     },
   );
   const {draft, lastBytes, progress, error, retry} = useDraft(jobId, options);
-  const {cleared, signedOptions} = useSignatureGuard(jobId, options, draft);
+  const {cleared, uncovered, signedOptions} = useSignatureGuard(
+    jobId,
+    options,
+    draft,
+  );
   const replaced = currentRecord(file, options.type);
 
   const preview = async (ready: Draft) => {
     const clear = t(messages['signed.clear']);
     const mayGoOn =
-      !signedOptions ||
+      !uncovered ||
       ((await confirm({
         title: clear,
-        text: t(messages['signed.otherOptions']),
+        text: t(messages['signed.uncovered']),
         confirm: clear,
         destructive: true,
       })) &&
@@ -92,6 +97,7 @@ export const Reports: FC<{jobId: string}> = ({jobId}) => {
           />
         </>
       }>
+      <StorageNotice />
       {cleared && (
         <Notice tone="warning" text={t(messages['signed.cleared'])} />
       )}
@@ -125,7 +131,7 @@ export const Reports: FC<{jobId: string}> = ({jobId}) => {
           />
         )}
       </Block>
-      <IssuedRecords jobId={jobId} />
+      <IssuedRecords file={file} />
     </Screen>
   );
 };

@@ -25,9 +25,13 @@ export const messages = scopedMessages('reports', {
     'The job changed after it was signed, so the signatures were cleared. Ask for them again.',
   'signed.otherOptions':
     'The signatures were given with other options, and do not cover this document.',
+  'signed.uncovered':
+    'The signatures were given for a different document. To go on with this one, clear them and ask for them again.',
   'signed.restore': 'Use the options that were signed',
   'signed.clear': 'Clear the signatures',
   'issued.header': 'Issued',
+  'issued.earlier':
+    'Earlier revisions, under Reports: {count}. Of those, never shared: {unshared}.',
   'issued.signed': 'Signed',
   'issued.replaced': 'Replaced',
   'issued.neverShared': 'Never shared',

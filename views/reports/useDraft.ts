@@ -1,20 +1,25 @@
-import {useEffect, useReducer, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import type {ReportOptions} from '../../domain/job';
+import {useApp} from '../../helpers/app';
 import {sleep} from '../../platform/clock';
 import type {Draft} from '../../reports';
 import {draftReport} from '../../store/drafts';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {rememberingPhotos} from '../../store/rememberingPhotos';
 import {useReportWork} from './useReportWork';
 
-/** Hashing photos waits this long for typing to pause. */
+/** A new draft waits this long for typing to pause. */
 const settleMs = 250;
 
 /** The draft for these options; undefined while it is out of date. */
 export const useDraft = (jobId: string, options: ReportOptions) => {
   const dispatch = useAppDispatch();
   const {run, progress, error} = useReportWork();
-  const [attempt, retry] = useReducer((attempts: number) => attempts + 1, 0);
+  const {platform} = useApp();
+  // Trying again reads every photo afresh.
+  const afresh = () => rememberingPhotos(platform.files);
+  const [files, setFiles] = useState(afresh);
   // All that a draft is made from. Signing and sharing leave it as it is.
   const source = useAppSelector(({jobs, settings: {company, units}}) => {
     const file = jobs.open[jobId];
@@ -36,12 +41,12 @@ export const useDraft = (jobId: string, options: ReportOptions) => {
     void run(async work => {
       await sleep(settleMs, work.signal);
       setMade({
-        draft: await dispatch(draftReport(jobId, options, work)),
+        draft: await dispatch(draftReport(jobId, options, files, work)),
         source,
         options,
       });
     });
-  }, [run, dispatch, jobId, options, source, attempt]);
+  }, [run, dispatch, jobId, options, source, files]);
 
   const current = made?.source === source && made.options === options;
   return {
@@ -49,6 +54,6 @@ export const useDraft = (jobId: string, options: ReportOptions) => {
     lastBytes: made?.draft.expectedBytes,
     progress,
     error,
-    retry,
+    retry: () => setFiles(afresh),
   };
 };

@@ -1,11 +1,13 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import type {Work} from '../../reports';
+import {tidyUp} from '../../store/tidyUp';
 
 /** Runs one long report step at a time, with progress, and stops it on leaving. */
 export const useReportWork = () => {
   const [progress, setProgress] = useState<number>();
   const [error, setError] = useState<unknown>();
   const running = useRef<AbortController>(undefined);
+  const ended = useRef<Promise<unknown>>(Promise.resolve());
   const cancel = useCallback(() => running.current?.abort(), []);
   useEffect(() => cancel, [cancel]);
 
@@ -17,11 +19,16 @@ export const useReportWork = () => {
       const {signal} = own;
       setError(undefined);
       setProgress(0);
-      try {
-        return await step({
+      // A stopped step may still be writing a file that this one needs.
+      const result = ended.current.then(() =>
+        step({
           signal,
           onProgress: fraction => signal.aborted || setProgress(fraction),
-        });
+        }),
+      );
+      ended.current = tidyUp(result);
+      try {
+        return await result;
       } catch (thrown) {
         if (!signal.aborted) {
           setError(thrown);

@@ -2,14 +2,15 @@ import {useEffect, useState} from 'react';
 import type {ReportOptions} from '../../domain/job';
 import type {Draft} from '../../reports';
 import {clearSignatures} from '../../store/drafts';
-import {useAppDispatch} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {useJobFile} from '../../store/jobs';
+import {selectPreferencesRead} from '../../store/preferencesSlice';
 
 const sameOptions = (a: ReportOptions, b?: ReportOptions) =>
   a.language === b?.language &&
   a.includePhotos === b.includePhotos &&
   !a.smallPhotos === !b.smallPhotos &&
-  a.signerName?.trim() === b.signerName?.trim();
+  (a.signerName ?? '').trim() === (b.signerName ?? '').trim();
 
 /**
  * Clears signatures once the job is no longer what was signed. A changed option
@@ -28,7 +29,10 @@ export const useSignatureGuard = (
     !!signing &&
     options.type === 'acceptance' &&
     signing.digest !== draft.digest;
-  const jobChanged = uncovered && sameOptions(options, signing.options);
+  const asSigned = sameOptions(options, signing?.options);
+  // Until the settings are read, a draft lacks the company that was signed for.
+  const settingsRead = useAppSelector(selectPreferencesRead);
+  const jobChanged = uncovered && asSigned && settingsRead;
 
   useEffect(() => {
     if (jobChanged) {
@@ -42,6 +46,8 @@ export const useSignatureGuard = (
 
   return {
     cleared,
-    signedOptions: uncovered && !jobChanged ? signing.options : undefined,
+    /** Signatures are stored, and were given for something other than this draft. */
+    uncovered,
+    signedOptions: uncovered && !asSigned ? signing.options : undefined,
   };
 };

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {shallowEqual} from 'react-redux';
 import * as yup from 'yup';
 import {Button} from '../../components/Button';
 import {
@@ -70,6 +71,11 @@ export const SignatureForm: FC<SignatureFormProps> = ({
   const expected =
     party === 'customer' ? read.options.signerName : job.technician;
 
+  const holdsGiven = (strokes: number[][]) =>
+    !!given?.strokes?.some(
+      old => isLine(old) && strokes.some(stroke => shallowEqual(stroke, old)),
+    );
+
   const form = useForm({
     initialValues: {
       name: given?.name ?? expected ?? '',
@@ -77,12 +83,10 @@ export const SignatureForm: FC<SignatureFormProps> = ({
       strokes: given?.strokes ?? [],
     },
     schema: yup.object({
-      name: rules
-        .text()
-        .when('method', {
-          is: 'screen',
-          then: name => name.required(rules.required),
-        }),
+      name: rules.text().when('method', {
+        is: 'screen',
+        then: name => name.required(rules.required),
+      }),
       method: yup.string().oneOf(signingMethods).required(),
       strokes: yup
         .mixed<number[][]>()
@@ -92,9 +96,21 @@ export const SignatureForm: FC<SignatureFormProps> = ({
           t(messages['pad.empty']),
           (strokes, {parent}) =>
             parent.method !== 'screen' || strokes.some(isLine),
+        )
+        .test(
+          'named',
+          t(messages['pad.renamed']),
+          (strokes, {parent}) =>
+            parent.method !== 'screen' ||
+            parent.name === given?.name ||
+            !holdsGiven(strokes),
         ),
     }),
-    async onSubmit({name, method, strokes}) {
+    async onSubmit({name, method, strokes}): Promise<void> {
+      // Looking at a signature must not move its time.
+      if (given && !form.dirty) {
+        return navigation.back();
+      }
       await dispatch(
         sign(jobId, read, party, {
           name,

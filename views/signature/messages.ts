@@ -14,5 +14,7 @@ export const messages = scopedMessages('signature', {
   'pad.hint':
     'You sign the document that you have just read. Any change to it clears your signature.',
   'pad.empty': 'Draw the signature in the box, or choose another way.',
+  'pad.renamed':
+    'This was signed under another name. Start again, or put the name back.',
   clear: 'Start again',
 });
