@@ -491,8 +491,6 @@ export const ar: Catalogue = {
   'overview.delete.title': 'حذف «{name}»؟',
   'overview.delete.with': 'سيُحذف معه:',
   'overview.handover': 'التسليم',
-  'overview.installed': 'تم التركيب',
-  'overview.leftOut': 'مستبعد',
   'overview.measureSite': 'قياس خط الموقع',
   'overview.noPositions': 'أضف موضعًا لكل مكان ستُركّب فيه كاميرا.',
   'overview.opening': 'جارٍ فتح المشروع…',
@@ -533,6 +531,7 @@ export const ar: Catalogue = {
   'photos.camera.torch': 'المصباح',
   'photos.camera.unavailable':
     'تعذّر تشغيل الكاميرا. أغلق أي تطبيق آخر يستخدمها.',
+  'photos.damaged': 'تالفة',
   'photos.failed.text':
     'تعذّرت قراءة الصورة أو حفظها. إن كانت الذاكرة ممتلئة فأفرغ بعض المساحة وحاول مجددًا.',
   'photos.failed.title': 'لم تُضَف الصورة',

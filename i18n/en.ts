@@ -495,8 +495,6 @@ export const en = {
   'overview.delete.title': 'Delete “{name}”?',
   'overview.delete.with': 'These go with it:',
   'overview.handover': 'Handover',
-  'overview.installed': 'Installed',
-  'overview.leftOut': 'Left out',
   'overview.measureSite': 'Measure site',
   'overview.noPositions': 'Add a point for each place where a camera will go.',
   'overview.opening': 'Opening the job…',
@@ -536,6 +534,7 @@ export const en = {
   'photos.camera.torch': 'Torch',
   'photos.camera.unavailable':
     'The camera could not be started. Close any other app that uses it.',
+  'photos.damaged': 'Damaged',
   'photos.failed.text':
     'The picture could not be read or stored. If the phone is full, free some space and try again.',
   'photos.failed.title': 'Photo not added',

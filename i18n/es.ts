@@ -513,8 +513,6 @@ export const es: Catalogue = {
   'overview.delete.title': '¿Eliminar «{name}»?',
   'overview.delete.with': 'También se borra:',
   'overview.handover': 'Entrega',
-  'overview.installed': 'Instalado',
-  'overview.leftOut': 'Excluido',
   'overview.measureSite': 'Medir el sitio',
   'overview.noPositions': 'Añada un punto por cada lugar donde irá una cámara.',
   'overview.opening': 'Abriendo el trabajo…',
@@ -554,6 +552,7 @@ export const es: Catalogue = {
   'photos.camera.torch': 'Linterna',
   'photos.camera.unavailable':
     'No se pudo iniciar la cámara. Cierre cualquier otra aplicación que la use.',
+  'photos.damaged': 'Dañada',
   'photos.failed.text':
     'No se pudo leer o guardar la imagen. Si el teléfono está lleno, libere espacio y vuelva a intentarlo.',
   'photos.failed.title': 'Foto no añadida',

@@ -501,8 +501,6 @@ export const ru: Catalogue = {
   'overview.delete.title': 'Удалить «{name}»?',
   'overview.delete.with': 'Вместе с ней удалятся:',
   'overview.handover': 'Сдача',
-  'overview.installed': 'Установлена',
-  'overview.leftOut': 'Исключена',
   'overview.measureSite': 'Измерить линию',
   'overview.noPositions': 'Добавьте точку для каждого места, где будет камера.',
   'overview.opening': 'Открытие объекта…',
@@ -544,6 +542,7 @@ export const ru: Catalogue = {
   'photos.camera.torch': 'Фонарик',
   'photos.camera.unavailable':
     'Не удалось включить камеру. Закройте другие приложения, которые её используют.',
+  'photos.damaged': 'Ошибка',
   'photos.failed.text':
     'Снимок не удалось прочитать или сохранить. Если память заполнена, освободите место и повторите.',
   'photos.failed.title': 'Фото не добавлено',
@@ -727,7 +726,7 @@ export const ru: Catalogue = {
   'reports.smallPhotos': 'Уменьшить фото',
   'reports.smallPhotos.hint':
     'Многие почтовые серверы не принимают файлы больше {size}.',
-  'reports.title': 'Документы',
+  'reports.title': 'Отчёты',
   'reports.type': 'Документ',
   'reports.type.acceptance': 'Акт приёмки',
   'reports.type.survey': 'Отчёт об обследовании',

@@ -501,8 +501,6 @@ export const tr: Catalogue = {
   'overview.delete.title': '“{name}” silinsin mi?',
   'overview.delete.with': 'Şunlar da silinir:',
   'overview.handover': 'Teslim',
-  'overview.installed': 'Kuruldu',
-  'overview.leftOut': 'Kapsam dışı',
   'overview.measureSite': 'Sahayı ölç',
   'overview.noPositions': 'Kamera takılacak her yer için bir nokta ekleyin.',
   'overview.opening': 'İş açılıyor…',
@@ -543,6 +541,7 @@ export const tr: Catalogue = {
   'photos.camera.torch': 'Fener',
   'photos.camera.unavailable':
     'Kamera başlatılamadı. Kamerayı kullanan diğer uygulamaları kapatın.',
+  'photos.damaged': 'Bozuk',
   'photos.failed.text':
     'Resim okunamadı veya kaydedilemedi. Telefon doluysa yer açıp tekrar deneyin.',
   'photos.failed.title': 'Fotoğraf eklenmedi',
