@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import type {FC, PropsWithChildren, Ref} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
@@ -52,11 +52,13 @@ export const DeviceList: FC<PropsWithChildren<DeviceListProps>> = ({
   const changes = useAppSelector(selectChanges);
   const [filter, setFilter] = useState(noFilter);
 
-  const gone = useMemo(() => new Set(changes?.gone), [changes]);
-  const rows = useMemo(
-    () => searchDevices([...devices, ...gone], filter.query, filter.protocol),
-    [devices, gone, filter],
-  );
+  const latest = useMemo(() => {
+    const gone = new Set(changes?.gone);
+    const {query, protocol} = filter;
+    return {gone, rows: searchDevices([...devices, ...gone], query, protocol)};
+  }, [devices, changes, filter]);
+  // Rows are drawn in slices, so that a batch of them holds up neither replies nor typing.
+  const {gone, rows} = useDeferredValue(latest);
   const open = useCallback(
     (device: Device) => navigation.push('DeviceDetail', {device}),
     [navigation],
@@ -75,7 +77,7 @@ export const DeviceList: FC<PropsWithChildren<DeviceListProps>> = ({
     [changes, gone, open, t],
   );
 
-  const hasRows = devices.length + gone.size > 0;
+  const hasRows = devices.length + latest.gone.size > 0;
   return (
     <FlatList
       {...keyboardAware}
@@ -99,7 +101,7 @@ export const DeviceList: FC<PropsWithChildren<DeviceListProps>> = ({
               <ListFilter filter={filter} onChange={setFilter} />
               <Counts
                 devices={devices}
-                shown={rows.filter(row => !gone.has(row)).length}
+                shown={latest.rows.filter(row => !latest.gone.has(row)).length}
                 changes={changes}
               />
             </>
@@ -107,7 +109,7 @@ export const DeviceList: FC<PropsWithChildren<DeviceListProps>> = ({
         </View>
       }
       ListEmptyComponent={
-        hasRows ? (
+        hasRows && latest.rows.length === 0 ? (
           <EmptyState icon="search" title={t(messages['filter.none'])}>
             <Button
               label={t(messages['filter.reset'])}
