@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {AppText} from '../../components/AppText';
 import {common} from '../../components/messages';
 import {Notice} from '../../components/Notice';
 import {useApp} from '../../helpers/app';
@@ -40,8 +41,11 @@ export const SaveNotice: FC<{saved?: boolean; onSave(): void}> = ({
   if (saved === undefined) {
     return null;
   }
+  // Not in green, which beside a poor reading would look like a pass.
   return saved ? (
-    <Notice tone="good" text={t(measuring.saved)} />
+    <AppText kind="small" colour="muted" aria-live="polite">
+      {t(measuring.saved)}
+    </AppText>
   ) : (
     <Notice
       tone="error"

@@ -29,7 +29,7 @@ export const PortChecker: FC<{host?: string; ports?: number[]}> = props => {
   const t = useTranslate();
   const {portProbe} = useApp().services;
   const scroller = useRef<ScrollView>(null);
-  const shown = useRef<PortCheck>(undefined);
+  const shown = useRef<object>(undefined);
   const [wanIp, setWanIp] = useState<string>();
   const [total, setTotal] = useState(1);
   const {attempt, start, reset} = useAttempt<
@@ -60,16 +60,11 @@ export const PortChecker: FC<{host?: string; ports?: number[]}> = props => {
         <Button label={t(common.cancel)} onPress={reset} />
       </>
     ) : (
-      <>
-        {attempt.status === 'failed' && (
-          <FaultNotice title={t(messages.failed)} fault={attempt.fault} />
-        )}
-        <Button
-          kind="primary"
-          label={t(attempt.status === 'failed' ? common.retry : messages.run)}
-          onPress={form.submitForm}
-        />
-      </>
+      <Button
+        kind="primary"
+        label={t(attempt.status === 'failed' ? common.retry : messages.run)}
+        onPress={form.submitForm}
+      />
     );
 
   return (
@@ -113,17 +108,21 @@ export const PortChecker: FC<{host?: string; ports?: number[]}> = props => {
               onChange={name => fill('ports', listed(portPresets[name]))}
             />
           </Padded>
-          {attempt.status === 'done' && (
-            // The form fills a small screen, so the results bring themselves into view.
+          {(attempt.status === 'done' || attempt.status === 'failed') && (
+            // The form fills a small screen, so the outcome brings itself into view.
             <View
               style={styles.results}
               onLayout={({nativeEvent}) => {
-                if (shown.current !== attempt.result) {
-                  shown.current = attempt.result;
+                if (shown.current !== attempt) {
+                  shown.current = attempt;
                   scroller.current?.scrollTo({y: nativeEvent.layout.y});
                 }
               }}>
-              <PortResults check={attempt.result} wanIp={wanIp} />
+              {attempt.status === 'done' ? (
+                <PortResults check={attempt.result} wanIp={wanIp} />
+              ) : (
+                <FaultNotice title={t(messages.failed)} fault={attempt.fault} />
+              )}
             </View>
           )}
         </ScrollView>

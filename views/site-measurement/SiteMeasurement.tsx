@@ -119,6 +119,21 @@ export const SiteMeasurement: FC<{jobId: string}> = ({jobId}) => {
         </Block>
       ) : (
         <Block>
+          {attempt.status === 'failed' && (
+            <>
+              <FaultNotice
+                title={t(measuring.nothingSaved)}
+                fault={attempt.fault}
+              />
+              {!phoneFaults.includes(attempt.fault) && (
+                <Button
+                  kind="link"
+                  label={t(messages.changeServer)}
+                  onPress={setServer}
+                />
+              )}
+            </>
+          )}
           {hasServer ? (
             <AppText>{t(messages.intro)}</AppText>
           ) : (
@@ -135,21 +150,6 @@ export const SiteMeasurement: FC<{jobId: string}> = ({jobId}) => {
             />
           )}
           {attempt.status === 'running' && <StageMeter {...attempt.progress} />}
-          {attempt.status === 'failed' && (
-            <>
-              <FaultNotice
-                title={t(measuring.nothingSaved)}
-                fault={attempt.fault}
-              />
-              {!phoneFaults.includes(attempt.fault) && (
-                <Button
-                  kind="link"
-                  label={t(messages.changeServer)}
-                  onPress={setServer}
-                />
-              )}
-            </>
-          )}
         </Block>
       )}
       {last && attempt.status !== 'done' && (
