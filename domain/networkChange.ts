@@ -59,7 +59,7 @@ export const isOnPhoneSubnet = (
   sameSubnet(ip, phone.address, phone.mask) &&
   sameSubnet(ip, phone.address, mask ?? phone.mask);
 
-export type SettingProblem =
+type SettingProblem =
   | 'brokenMask'
   | 'maskSize'
   | 'reserved'

@@ -13,9 +13,9 @@ export const portPresets = {
   Reolink: [80, 443, 554, 1935, 8000, 9000],
 };
 
-export type PortsProblem = 'empty' | 'notPort' | 'backwards' | 'tooMany';
+type PortsProblem = 'empty' | 'notPort' | 'backwards' | 'tooMany';
 
-export type TypedPorts =
+type TypedPorts =
   | {ports: number[]; problem?: undefined}
   | {problem: PortsProblem; part: string};
 

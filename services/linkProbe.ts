@@ -16,7 +16,7 @@ type LinkHost = Pick<Platform, 'tcp' | 'clock' | 'wifi'> & {
   system: Pick<Platform['system'], 'os'>;
 };
 
-export interface LinkRun {
+interface LinkRun {
   signal?: AbortSignal;
   /** Probes settled so far. Not called while a port is still being looked for. */
   onProgress?(done: number): void;

@@ -5,7 +5,7 @@ import {MeasuringError} from './measuring/fault';
 import {timeHandshake, timeSeries, wasAnswered} from './measuring/handshake';
 import {holdingWifi, onSteadyNetwork} from './measuring/scope';
 
-export interface PortResult {
+interface PortResult {
   port: number;
   state: 'open' | 'closed' | 'blocked';
   /** To the answer, or for a blocked port to giving up. */
@@ -19,7 +19,7 @@ export interface PortCheck {
   local: boolean;
 }
 
-export interface PortRun {
+interface PortRun {
   signal?: AbortSignal;
   onProgress?(done: number): void;
 }

@@ -18,12 +18,12 @@ export interface SpeedTestProgress {
   fraction: number;
 }
 
-export interface SpeedTestRun {
+interface SpeedTestRun {
   signal?: AbortSignal;
   onProgress?(progress: SpeedTestProgress): void;
 }
 
-export type LineFigures = Omit<SiteReading, 'id' | 'at' | 'enteredByHand'>;
+type LineFigures = Omit<SiteReading, 'id' | 'at' | 'enteredByHand'>;
 
 export interface SpeedTest {
   hasServer(): boolean;

@@ -4,7 +4,7 @@ import {limits} from '../domain/limits';
 import type {HttpResponse} from '../platform/http';
 import type {Platform} from '../platform/platform';
 
-export const warrantyTimeoutMs = 10000;
+const warrantyTimeoutMs = 10000;
 
 const answerSchema = v.variant('found', [
   v.object({serial: v.string(), found: v.literal(false)}),

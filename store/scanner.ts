@@ -15,7 +15,7 @@ import type {Device, DeviceDetails} from '../domain/device';
 import {inTurn, stopTurn} from './scanTurns';
 import type {RootState, Thunk} from './store';
 
-export type ScanStatus =
+type ScanStatus =
   | {phase: 'idle'}
   /** `startedMs` is on the platform's monotonic clock. */
   | {phase: 'scanning'; startedMs: number; windowMs: number}

@@ -4,7 +4,7 @@ import {md5} from '@noble/hashes/legacy.js';
 import {sha256} from '@noble/hashes/sha2.js';
 import type {Login} from '../../platform/keychain';
 
-export interface DigestChallenge {
+interface DigestChallenge {
   realm: string;
   nonce: string;
   /** As the device spelled it; MD5 where it named none. */

@@ -22,7 +22,7 @@ export type ReadFailure =
   | 'notUnderstood'
   | 'otherDevice';
 
-export type ReadResult =
+type ReadResult =
   /** `loginWorked` is false for a device that never asked for one. */
   | {outcome: 'read'; details: DeviceDetails; loginWorked: boolean}
   | {outcome: ReadFailure};

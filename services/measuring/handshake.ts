@@ -6,7 +6,7 @@ import type {Platform} from '../../platform/platform';
 import type {TcpOptions} from '../../platform/tcp';
 import {withinScope} from './scope';
 
-export type Prober = Pick<Platform, 'tcp' | 'clock'>;
+type Prober = Pick<Platform, 'tcp' | 'clock'>;
 
 export interface Handshake {
   outcome: 'accepted' | 'refused' | 'timeout' | 'unreachable';

@@ -8,7 +8,7 @@ import type {Platform} from '../../platform/platform';
 import {MeasuringError} from './fault';
 import {withinScope} from './scope';
 
-export type RouterClient = Pick<Platform, 'udp' | 'http'>;
+type RouterClient = Pick<Platform, 'udp' | 'http'>;
 
 export interface Router {
   gateway: string;

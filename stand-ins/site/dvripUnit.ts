@@ -3,7 +3,7 @@ import type {NetworkSettings, SettingName} from '../../domain/networkChange';
 import type {Peer} from './listeners';
 import type {StandInDevice} from './standInDevice';
 
-export type WriteQuirk =
+type WriteQuirk =
   /** Answers with an error. */
   | 'refuses'
   /** Answers as if it had applied it. */
