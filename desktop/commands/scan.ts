@@ -59,18 +59,17 @@ const readWindow = (text: string) => {
 };
 
 const readProtocols = (text: string) =>
-  foldTyped(text)
-    .replace(/,$/, '')
-    .split(',')
-    .map(word => {
-      const protocol = protocols.find(name => name.toUpperCase() === word);
-      if (!protocol) {
-        throw new Error(
-          `--protocols takes one or more of ${protocols.join(',')}`,
-        );
-      }
-      return protocol;
-    });
+  (text.match(/[^,\s]+/g) ?? ['']).map(word => {
+    const protocol = protocols.find(
+      name => name.toUpperCase() === foldTyped(word),
+    );
+    if (!protocol) {
+      throw new Error(
+        `--protocols takes one or more of ${protocols.join(',')}`,
+      );
+    }
+    return protocol;
+  });
 
 const readRange = (text: string) => {
   const {range, problem} = parseAddressRange(text);

@@ -1,6 +1,7 @@
 /** The fixed binary record that Dahua firmware used before DHIP. */
 import {utf8toStringLoose} from '@exodus/bytes/utf8.js';
-import {kindIn} from './makers';
+import {kindIn} from './kinds';
+import {makerIn} from './makers';
 import {addressField, macField, portField, textField} from './sighting';
 import type {Sighting} from './sighting';
 import type {Probe} from './wireProtocol';
@@ -47,7 +48,7 @@ export const parseLegacyReply = (
       protocol: 'dhip',
       ip: address(56) ?? sender,
       mac,
-      likelyMaker: 'Dahua',
+      likelyMaker: makerIn(model),
       model,
       serial: line('SerialNo'),
       firmware: version.some(Boolean) ? version.join('.') : undefined,

@@ -1,7 +1,8 @@
 /** Dahua's DHIP: a 32-byte header and JSON, over UDP. */
 import {utf8fromString, utf8toStringLoose} from '@exodus/bytes/utf8.js';
 import {isLegacyReply, legacyProbe, parseLegacyReply} from './dahuaLegacy';
-import {kindIn, statedMaker} from './makers';
+import {kindByChannels, kindIn} from './kinds';
+import {makerIn, statedMaker} from './makers';
 import {
   addressField,
   flagField,
@@ -32,27 +33,15 @@ const search = (uni: 0 | 1): Probe => ({
   },
 });
 
-/** Header lengths and trailing bytes vary, so the braces mark the body. */
+/** Header lengths and trailing bytes vary, so the braces before a NUL mark the body. */
 const readBody = (bytes: Uint8Array) => {
   const text = utf8toStringLoose(bytes.subarray(headerLength));
+  const [body] = text.slice(text.indexOf('{')).split('\0', 1);
   try {
-    return objectField(
-      JSON.parse(text.slice(text.indexOf('{'), text.lastIndexOf('}') + 1)),
-    );
+    return objectField(JSON.parse(body.slice(0, body.lastIndexOf('}') + 1)));
   } catch {
     return undefined;
   }
-};
-
-const cameraClass = /^(IPC|SD|PTZ|TPC|ITC)/i;
-
-const kindOf = (deviceClass: string | undefined, model: string | undefined) => {
-  if (deviceClass === undefined) {
-    return kindIn(model);
-  }
-  return cameraClass.test(deviceClass)
-    ? 'camera'
-    : (kindIn(deviceClass) ?? kindIn(model) ?? 'other');
 };
 
 /** By the low two bits of `Init`. Firmware with 0 has no activation step. */
@@ -74,6 +63,12 @@ const parse = (bytes: Uint8Array, sender: string): Sighting[] => {
   const network = objectField(info.IPv4Address) ?? {};
   const name = textField(info.MachineName);
   const init = wholeField(info.Init);
+  // Door stations and access terminals have one channel too, so only many tell.
+  const isRecorder =
+    kindByChannels(
+      wholeField(info.VideoInputChannels),
+      wholeField(info.RemoteVideoInputChannels),
+    ) === 'recorder';
   return [
     {
       protocol: 'dhip',
@@ -82,12 +77,15 @@ const parse = (bytes: Uint8Array, sender: string): Sighting[] => {
       maker:
         statedMaker(textField(info.Vendor)) ??
         statedMaker(textField(info.Manufacturer)),
-      likelyMaker: 'Dahua',
+      likelyMaker: makerIn(model),
       model,
       name: name === serial ? undefined : name,
       serial,
       firmware: textField(info.Version ?? info.SoftwareVersion),
-      kind: kindOf(textField(info.DeviceClass), model),
+      kind:
+        kindIn(textField(info.DeviceClass)) ??
+        kindIn(model) ??
+        (isRecorder ? 'recorder' : undefined),
       mask: addressField(network.SubnetMask),
       gateway: addressField(network.DefaultGateway),
       dhcp: flagField(network.DhcpEnable),
@@ -102,7 +100,7 @@ export const dhip: WireProtocol = {
   port: 37810,
   group: '239.255.255.251',
   answersToGroup: true,
-  round: [
+  round: () => [
     search(1),
     search(0),
     {...search(1), broadcast: true},

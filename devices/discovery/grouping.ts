@@ -16,10 +16,10 @@ export const statedMac = ({mac, macInferred}: Sighting) =>
  * only with the address: cheap firmware gives every unit the same.
  */
 export const identityOf = (sighting: Sighting) => {
-  const {onvifEndpoint, protocol, serial, addresses, ip} = sighting;
+  const {mac, onvifEndpoint, protocol, serial, addresses, ip} = sighting;
   return (
     statedMac(sighting) ??
-    `${onvifEndpoint ?? `${protocol}/${serial ?? ''}`}@${addresses ?? ip}`
+    `${mac ?? onvifEndpoint ?? `${protocol}/${serial ?? ''}`}@${addresses ?? ip}`
   );
 };
 
@@ -101,6 +101,10 @@ const compareGroups = (a: Group, b: Group) => {
     ? likeness.different
     : best;
 };
+
+/** Whether the two agree in maker at least, and differ in nothing. */
+export const couldBeOne = (a: Group, b: Group) =>
+  compareGroups(a, b) >= likeness.maker;
 
 /** The one neighbour most like `group`. Among several, mere possibility is not enough. */
 const closest = <G extends Group>(group: G, neighbours: G[]) => {

@@ -1,8 +1,10 @@
 import type {Protocol} from '../../domain/device';
 import {ipToNumber} from '../../domain/ipv4';
 import type {Datagram} from '../../platform/udp';
+import {EndpointWatch} from './onvif/endpointWatch';
 import type {Pace} from './pace';
 import type {Roster} from './roster';
+import type {Reply} from './wireProtocol';
 import {recogniseReply} from './wireProtocols';
 
 /** Characters of replies kept for telling repeats: room for the largest site. */
@@ -10,9 +12,15 @@ const maxRemembered = 6_000_000;
 /** More than a scan's probes can draw from one device; the rest is a flood. */
 const maxCountedRepeats = 100;
 
+interface Known {
+  times: number;
+  endpoint?: string;
+}
+
 /** Reads datagrams into the roster, parsing each distinct reply once. */
 export class Inbox {
-  private readonly timesHeard = new Map<string, number>();
+  private readonly heard = new Map<string, Known>();
+  private readonly endpoints = new EndpointWatch();
   private readonly answered: Record<Protocol, Set<string>> = {
     onvif: new Set(),
     dhip: new Set(),
@@ -40,33 +48,43 @@ export class Inbox {
       return;
     }
     const key = `${address} ${reply.gist}`;
-    const times = this.timesHeard.get(key);
-    if (times !== undefined) {
-      if (times < maxCountedRepeats) {
-        this.timesHeard.set(key, times + 1);
-        this.pace.countReply(false);
-      }
-      return;
+    const known = this.heard.get(key);
+    if (known && ++known.times <= maxCountedRepeats) {
+      this.pace.countReply(false);
     }
-    if (this.roster.overflowed && this.remembered > maxRemembered) {
-      return;
+    const endpoint = (known ?? this.read(reply, address, key))?.endpoint;
+    if (
+      endpoint &&
+      reply.probeId &&
+      this.endpoints.note(address, reply.probeId, endpoint)
+    ) {
+      this.roster.judgeEndpoints(address, this.endpoints.makesThemUp(address));
     }
-    const sightings =
-      ipToNumber(address) === undefined
-        ? []
-        : reply
-            .parse(address)
-            .filter(({protocol}) => this.protocols.includes(protocol));
+  }
+
+  private read(reply: Reply, sender: string, key: string): Known | undefined {
+    const isFull = this.remembered > maxRemembered;
+    if (
+      (isFull && this.roster.overflowed) ||
+      ipToNumber(sender) === undefined
+    ) {
+      return undefined;
+    }
+    const sightings = reply
+      .parse(sender)
+      .filter(({protocol}) => this.protocols.includes(protocol));
     if (sightings.length === 0) {
-      return;
+      return undefined;
     }
-    if (this.remembered <= maxRemembered) {
+    const known = {times: 1, endpoint: sightings[0].onvifEndpoint};
+    if (!isFull) {
       this.remembered += key.length;
-      this.timesHeard.set(key, 1);
+      this.heard.set(key, known);
     }
     const atMs = Math.round(this.pace.elapsedMs());
     const news = sightings.filter(sighting => this.roster.add(sighting, atMs));
     news.forEach(({protocol, ip}) => this.answered[protocol].add(ip));
     this.pace.countReply(news.length > 0);
+    return known;
   }
 }

@@ -7,6 +7,12 @@ import type {Roster} from './roster';
 import type {ScanOptions} from './types';
 
 const publishEveryMs = 200;
+/** Long enough for a slow device to answer from the address that it had. */
+const doubtMs = 2500;
+
+/** An endpoint heard from another address may be that of another unit. */
+const isInDoubt = (wanted: Device, row: Device) =>
+  row.ip !== wanted.ip && (!row.mac || !!row.macInferred);
 
 /** The rows that are `wanted`, by the most lasting thing that both have. */
 const rowsOf = (wanted: Device, rows: Device[]) => {
@@ -40,10 +46,14 @@ export const keepListing = async (
   let askedAtMs = 0;
   // Between updates it keeps to the rows that had settled at the last one.
   const ask = () => questions.askAmong(rows, askedAtMs, ask);
+  const {only} = options;
   const isComplete = (row: Device) =>
-    askedAtMs - row.firstSeenMs >= settleMs && !questions.isWaitingFor(row);
+    only !== undefined &&
+    askedAtMs - row.firstSeenMs >=
+      (isInDoubt(only, row) ? doubtMs : settleMs) &&
+    !questions.isWaitingFor(row);
 
-  while (!(options.only && rows.some(isComplete))) {
+  while (!rows.some(isComplete)) {
     await sleep(publishEveryMs, signal);
     if (signal.aborted) {
       return;

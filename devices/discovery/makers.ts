@@ -1,9 +1,11 @@
-import type {DeviceKind, Protocol} from '../../domain/device';
+import type {Protocol} from '../../domain/device';
 
 interface Maker {
   name: string;
-  /** How its device names and models begin, where not with `name`. */
-  begins?: string;
+  /** Its other brand names. */
+  brands?: string;
+  /** How its models begin. */
+  models?: string;
   /** The vendor protocols that its products, or those it rebadges, may speak. */
   speaks?: Protocol[];
   /** Its MAC prefixes, listed only if its ONVIF endpoints end in the MAC. */
@@ -15,14 +17,14 @@ const either: Protocol[] = ['dhip', 'sadp'];
 const makers: Maker[] = [
   {
     name: 'Hikvision',
-    begins: 'i?DS-[2679K]',
+    models: 'i?DS-[1-9KP]',
     speaks: ['sadp'],
     ouis: '8ce748 b4a382 4419b6 686dbc 4447cc 5850ed 64db8b a4d5c2 e0baad',
   },
   {name: 'HiLook', speaks: ['sadp']},
   {name: 'HiWatch', speaks: ['sadp']},
   {name: 'EZVIZ', speaks: ['sadp']},
-  {name: 'Dahua', begins: 'DHI?-|IPC-H[DF]', speaks: ['dhip']},
+  {name: 'Dahua', models: 'DHI?-|IPC-H[DF]|VT[OH]\\d', speaks: ['dhip']},
   {name: 'Amcrest', speaks: ['dhip']},
   {name: 'Imou', speaks: ['dhip']},
   {name: 'Lorex', speaks: either},
@@ -35,21 +37,26 @@ const makers: Maker[] = [
   {name: 'Avigilon'},
   {name: 'Canon'},
   {name: 'Foscam', ouis: 'c4d655'},
-  {name: 'Hanwha', begins: 'Wisenet'},
-  {name: 'Microdigital', begins: 'MDC-', ouis: '747336'},
+  {name: 'Hanwha', brands: 'Wisenet', models: '[XQP]N[BDFOPV]-|[XQP]RN-'},
+  {name: 'Microdigital', models: 'MDC-', ouis: '747336'},
+  {name: 'Milesight'},
   {name: 'Pelco'},
-  {name: 'Reolink', ouis: 'ec71db'},
+  {name: 'Reolink', models: 'RLC-|RLN\\d', ouis: 'ec71db'},
   {name: 'Sony'},
-  {name: 'TP-Link', begins: 'TP-IPC|Tapo|VIGI', ouis: 'c006c3 0023cd'},
-  {name: 'Uniview', begins: 'UNV', ouis: '48ea63'},
+  {name: 'TP-Link', brands: 'TP-IPC|Tapo|VIGI', ouis: 'c006c3 0023cd'},
+  {name: 'Uniview', brands: 'UNV', ouis: '48ea63'},
   {name: 'Vivotek'},
   {name: 'Xiongmai'},
 ];
 
-// One group for each maker, so that one match finds which.
+// One group for each maker, so that one match finds which. A brand is a whole
+// word: people name cameras "Vigilancia" and "Sonya".
 const beginnings = new RegExp(
   makers
-    .map(({name, begins}) => `^(${name}${begins ? `|${begins}` : ''})`)
+    .map(
+      ({name, brands = name, models}) =>
+        `^((?:${name}|${brands})(?![a-z])${models ? `|${models}` : ''})`,
+    )
     .join('|'),
   'i',
 );
@@ -69,7 +76,8 @@ export const makerIn = (text = ''): string | undefined => {
 export const makerWithOui = (oui: string) => byOui.get(oui);
 
 /** What unbranded firmware gives as its maker. */
-const nobody = /^(private|general|generic|oem|ipc|ipcam|onvif)$/i;
+const nobody =
+  /^(private|general|generic|oem|ipc|ipcam|ip.?camera|onvif|h264|manufacturer)$/i;
 
 /** A maker as a device states it, in our spelling if we know it. */
 export const statedMaker = (text: string | undefined) =>
@@ -80,13 +88,3 @@ export const maySpeak = (name: string, protocol: Protocol) => {
   const maker = byName.get(name);
   return maker && (protocol === 'onvif' || !!maker.speaks?.includes(protocol));
 };
-
-const kinds: [DeviceKind, RegExp][] = [
-  ['recorder', /^i?DS-[789]\d|[NDX]VR|HCVR|recorder/i],
-  ['other', /^(DS-K|(DHI?-)?(VT[OH]|AS[CI]))/i],
-  ['camera', /^i?DS-2|IPC/i],
-];
-
-/** What a model, name or class says that the device is. */
-export const kindIn = (text = '') =>
-  kinds.find(([, pattern]) => pattern.test(text))?.[0];

@@ -26,6 +26,16 @@ const twoAddresses = edited(
   '$&http://169.254.3.3/onvif/a ',
 );
 
+/** Each pair names the unit whose endpoint a reply has, and the probe that it answers. */
+const answers = (...pairs: string[]): Received[] =>
+  pairs.map(([unit, probe]) => [
+    ip,
+    onvifMatch(
+      makeDevice('dahua', ip, {mac: `02:00:00:00:02:0${unit}`}),
+      probe,
+    ),
+  ]);
+
 const cases: [string, Received[], string[]][] = [
   ['one camera on two protocols, by its MAC', one('hikvision'), ['onvif+sadp']],
   [
@@ -113,6 +123,37 @@ const cases: [string, Received[], string[]][] = [
     ['dhip certain', 'dhip certain', 'onvif probable'],
   ],
   [
+    'two identical cameras, each on two protocols',
+    [...one('dahua'), ...one('dahua', {mac: otherMac})],
+    ['onvif+dhip certain', 'onvif+dhip certain'],
+  ],
+  [
+    'two Dahuas and two cameras of no known make',
+    [0, 1].flatMap(nth => {
+      const mac = `02:00:00:00:01:0${nth}`;
+      return [
+        ...one('dahua', {speaks: ['dhip'], mac}),
+        ...dahuaOnvif({maker: 'IPC', model: 'X', mac}),
+      ];
+    }),
+    ['dhip certain', 'dhip certain', 'onvif probable', 'onvif probable'],
+  ],
+  [
+    'a camera with a new endpoint in every reply',
+    [...dahuaDhip, ...answers('a1', 'b2', 'c3', 'c3', 'd4')],
+    ['onvif+dhip'],
+  ],
+  [
+    'three identical cameras, one of which answers twice',
+    answers('a1', 'b2', 'c3', 'a4'),
+    Array(3).fill('onvif probable'),
+  ],
+  [
+    'three identical cameras, two of which answer one probe',
+    answers('a1', 'b2', 'c2'),
+    Array(3).fill('onvif probable'),
+  ],
+  [
     'one endpoint on two IPs',
     [ip, '10.0.0.10'].map(at => [at, onvifMatch({...clone, ip: at}, 'id')]),
     ['onvif', 'onvif'],
@@ -175,4 +216,18 @@ test('a row has the fields of both protocols, and a stated MAC over an inferred 
       onvifPort: 8080,
     },
   ]);
+});
+
+test('an endpoint that names no one device is not kept, nor the MAC in it', () => {
+  const twins = [...one('dahua'), ...one('dahua', {mac: otherMac})];
+  for (const received of [twins, answers('a1', 'b2', 'c3')]) {
+    expect(rowsAfter(received)[0]).toMatchObject({
+      onvifEndpoint: undefined,
+      onvifPort: 80,
+    });
+  }
+  const clones = rowsAfter(
+    [ip, '10.0.0.10'].map(at => [at, onvifMatch({...clone, ip: at}, 'id')]),
+  );
+  expect(clones.map(({mac}) => mac)).toEqual([undefined, undefined]);
 });

@@ -3,6 +3,7 @@ import {ipToNumber} from '../../domain/ipv4';
 import {limits} from '../../domain/limits';
 import {identityOf, joinGroups, statedMac} from './grouping';
 import type {Group} from './grouping';
+import {foldLookalikes, shareLookalikes} from './lookalikes';
 import {byRank, contestedRows, rankOf, rowOf} from './row';
 import type {Heard} from './row';
 import {noAddress} from './sighting';
@@ -27,25 +28,40 @@ interface Address {
   groups: Set<Group<Heard>>;
   rows: Device[];
   details?: DeviceDetails;
+  madeUpEndpoints?: boolean;
 }
 
-/** Once any reply states the MAC, all who carry it are one device. */
+/**
+ * Once any reply states the MAC, all who carry it are one device. Units that
+ * merely share an endpoint cannot all have the MAC that is in it.
+ */
 const groupsOf = ({variants}: Family): Group<Heard>[] => {
   const all = [...variants.values()].flat();
   const mac = all.find(statedMac)?.mac;
-  return (mac ? [[mac, all] as const] : [...variants]).map(
-    ([key, members]) => ({key, members: [...members].sort(byRank)}),
-  );
+  if (mac) {
+    return [{key: mac, members: all.sort(byRank)}];
+  }
+  const unknown = variants.size > 1 && {mac: undefined, macInferred: undefined};
+  return [...variants].map(([key, members]) => ({
+    key,
+    members: members.map(member => ({...member, ...unknown})).sort(byRank),
+  }));
 };
 
-const rowsAt = ({ip, groups, details}: Address) => {
+const devicesAt = ({ip, groups, madeUpEndpoints}: Address) => {
+  const all = [...groups];
   // Devices that are waiting for an address share 0.0.0.0 and nothing else.
-  const devices = ip === noAddress ? [...groups] : joinGroups([...groups]);
-  devices.sort((a, b) => (a.key < b.key ? -1 : 1));
+  return ip === noAddress
+    ? all
+    : joinGroups(madeUpEndpoints ? foldLookalikes(all) : shareLookalikes(all));
+};
+
+const rowsAt = (address: Address) => {
+  const devices = devicesAt(address).sort((a, b) => (a.key < b.key ? -1 : 1));
   // An answer from a contested IP could be either device's, so it is left out.
-  return devices.length > 1 && ip !== noAddress
+  return devices.length > 1 && address.ip !== noAddress
     ? contestedRows(devices)
-    : devices.map(group => rowOf(group, details));
+    : devices.map(group => rowOf(group, address.details));
 };
 
 /**
@@ -92,6 +108,11 @@ export class Roster {
   /** Adds what the device at `ip` said when asked directly. */
   addDetails(ip: string, details: DeviceDetails) {
     this.touch(ip).details = details;
+  }
+
+  /** Whether the ONVIF endpoints from `ip` are new in each reply, and so name nothing. */
+  judgeEndpoints(ip: string, madeUp: boolean) {
+    this.touch(ip).madeUpEndpoints = madeUp;
   }
 
   /** In numeric IP order. The list, and each row, is the same object until it changes. */

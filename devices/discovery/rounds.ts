@@ -6,6 +6,7 @@ import type {LocalNetwork} from '../../platform/wifi';
 import type {ScanContext} from './scanContext';
 import {Tally} from './scanSockets';
 import type {ScanNotice} from './types';
+import type {Probe} from './wireProtocol';
 import {wireProtocols} from './wireProtocols';
 
 /** A round is spread over this long, so that one burst of noise cannot take it all. */
@@ -30,10 +31,10 @@ const openChannel = async (
 };
 
 /** The first probe of every protocol, then the second of each, and so on. */
-const interleave = (protocols: readonly Protocol[]) =>
+const interleave = (protocols: readonly Protocol[], nth: number) =>
   protocols
     .flatMap(protocol =>
-      wireProtocols[protocol].round.map((probe, turn) => ({
+      wireProtocols[protocol].round(nth).map((probe, turn) => ({
         protocol,
         probe,
         turn,
@@ -51,11 +52,10 @@ export const probeInRounds = async (
       protocols.map(protocol => openChannel(context, protocol, network)),
     ),
   );
-  const round = interleave(protocols);
   const toEveryone = new Tally();
   const isOver = () => signal.aborted || pace.elapsedMs() > context.lastProbeMs;
 
-  const send = ({protocol, probe}: (typeof round)[number]) => {
+  const send = (protocol: Protocol, probe: Probe) => {
     const {group, port} = wireProtocols[protocol];
     for (const {socket, network, ...channel} of channels) {
       // The subnet's own broadcast needs no default route and picks the
@@ -80,12 +80,13 @@ export const probeInRounds = async (
   };
 
   while (!isOver()) {
-    for (const step of round) {
+    const round = interleave(protocols, pace.rounds);
+    for (const {protocol, probe} of round) {
       if (!isOver()) {
-        send(step);
+        send(protocol, probe);
         await pace.waitForTurn(
           roundMs / round.length,
-          inbox.addressesHeard(step.protocol),
+          inbox.addressesHeard(protocol),
           signal,
         );
       }

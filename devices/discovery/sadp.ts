@@ -2,7 +2,8 @@
 import {utf8fromString} from '@exodus/bytes/utf8.js';
 import {v4 as uuid} from 'uuid';
 import {readXml} from '../xml';
-import {kindIn} from './makers';
+import {kindByChannels, kindIn} from './kinds';
+import {makerIn} from './makers';
 import {
   addressField,
   flagField,
@@ -22,15 +23,6 @@ const probe = (type: string): Probe => ({
     ),
 });
 
-const kindByChannels = (analog?: number, digital?: number) => {
-  if (analog === undefined && digital === undefined) {
-    return undefined;
-  }
-  const channels = (analog ?? 0) + (digital ?? 0);
-  // A thermal camera has two channels; the smallest recorder has four.
-  return channels === 0 ? 'other' : channels < 4 ? 'camera' : 'recorder';
-};
-
 const parse = (xml: string, sender: string): Sighting[] => {
   const root = readXml(xml);
   if (root?.name !== 'ProbeMatch' && root?.name !== 'Hello') {
@@ -48,10 +40,8 @@ const parse = (xml: string, sender: string): Sighting[] => {
       protocol: 'sadp',
       ip: addressField(fields.get('IPv4Address')) ?? sender,
       mac,
-      // Other makers who borrow the format put text in place of the type code.
-      likelyMaker: wholeField(fields.get('DeviceType'))
-        ? 'Hikvision'
-        : undefined,
+      // Many brands speak this, and only the model tells them apart.
+      likelyMaker: makerIn(model),
       model,
       serial: textField(fields.get('DeviceSN')),
       firmware: textField(fields.get('SoftwareVersion')),
@@ -77,7 +67,7 @@ export const sadp: WireProtocol = {
   port: 37020,
   group: '239.255.255.250',
   answersToGroup: true,
-  round: [inquiry, {...inquiry, broadcast: true}, probe('inquiry_v32')],
+  round: () => [inquiry, {...inquiry, broadcast: true}, probe('inquiry_v32')],
   unicast: [inquiry],
   recognise: (_, text) =>
     /<(ProbeMatch|Hello)[\s>]/.test(text) && !text.includes('Envelope')

@@ -10,7 +10,7 @@ const mac = '02:00:00:00:00:09';
 const read = (data: string | Uint8Array) => rowsAfter([[sender, data]])[0];
 
 test('the Dahua probes are the bytes that devices answer', () => {
-  const search = Buffer.from(dhip.round[0].bytes());
+  const search = Buffer.from(dhip.round(0)[0].bytes());
   expect(search.toString('hex', 0, 32)).toBe(
     '200000004448495000000000000000003a000000000000003a00000000000000',
   );
@@ -23,7 +23,7 @@ test('the Dahua probes are the bytes that devices answer', () => {
 });
 
 test('our own probes, which the sockets hear, are not devices', () => {
-  const probes = Object.values(wireProtocols).flatMap(({round}) => round);
+  const probes = Object.values(wireProtocols).flatMap(({round}) => round(0));
   expect(rowsAfter(probes.map(probe => [sender, probe.bytes()]))).toEqual([]);
 });
 
@@ -51,7 +51,13 @@ describe('DHIP', () => {
     ],
     [{DeviceClass: 'HCVR'}, {kind: 'recorder'}],
     [{DeviceClass: 'VTH'}, {kind: 'other'}],
-    [{Vendor: 'Private'}, {maker: 'Dahua'}],
+    [{DeviceClass: 'MHDX', DeviceType: 'MHDX 3108'}, {kind: 'recorder'}],
+    [{DeviceClass: 'XYZ', RemoteVideoInputChannels: 8}, {kind: 'recorder'}],
+    [{DeviceClass: 'XYZ', VideoInputChannels: 1}, {kind: undefined}],
+    [{DeviceClass: 'VTH', RemoteVideoInputChannels: 8}, {kind: 'other'}],
+    [{DeviceClass: 'SD', VideoInputChannels: 5}, {kind: 'camera'}],
+    [{Vendor: 'Private', DeviceType: 'IPC-HFW1'}, {maker: 'Dahua'}],
+    [{Vendor: 'General', DeviceType: 'N841'}, {maker: undefined}],
     [{Vendor: 'General', Manufacturer: 'Amcrest'}, {maker: 'Amcrest'}],
     [
       {MachineName: 'Вход', DeviceType: ['x']},
@@ -61,7 +67,7 @@ describe('DHIP', () => {
     expect(withInfo(info)).toMatchObject({mac, ...row});
   });
 
-  test.each(['', '\n', '\0', '\n\0'])('takes the tail %j', tail => {
+  test.each(['', '\n', '\0', '\n\0', '\n\0a}b'])('takes the tail %j', tail => {
     expect(withInfo({SerialNo: 'S'}, tail).serial).toBe('S');
   });
 
@@ -111,7 +117,16 @@ describe('SADP', () => {
       {model: 'X(C)/L', kind: 'recorder'},
       {model: 'X(C)/L', kind: 'recorder'},
     ],
-    [{model: 'X', kind: 'other'}, {kind: 'other'}],
+    // Firmware that borrows the format gives cameras no channels.
+    [
+      {model: 'X', kind: 'other'},
+      {kind: undefined, maker: undefined},
+    ],
+    [
+      {model: 'DS-6704HUHI', kind: 'recorder'},
+      {kind: 'other', maker: 'Hikvision'},
+    ],
+    [{model: 'DS-2CD6D54', kind: 'recorder'}, {kind: 'camera'}],
   ])('reads %j', (changes, row) => {
     expect(read(`${reply(changes)}\0\0`)).toMatchObject(row);
   });

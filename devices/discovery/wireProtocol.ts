@@ -13,6 +13,8 @@ export interface Probe {
 export interface Reply {
   /** Its text less the message ids, so that repeats are equal. */
   gist: string;
+  /** The id of the ONVIF probe that it answers. */
+  probeId?: string;
   /** Empty for what is not from a device that we list. Never throws. */
   parse(sender: string): Sighting[];
 }
@@ -23,8 +25,8 @@ export interface WireProtocol {
   group: string;
   /** Devices also answer to the group, which is how other subnets are heard. */
   answersToGroup: boolean;
-  /** One round to the whole network, the most widely understood first. */
-  round: Probe[];
+  /** The nth round to the whole network, the most widely understood first. */
+  round(nth: number): Probe[];
   /** For single addresses; each pass of the sweep takes the next. */
   unicast: Probe[];
   /** A quick look. `text` is the datagram decoded as UTF-8. */

@@ -25,6 +25,7 @@ const families: {shape: RegExp; maker?: string}[] = [
   {shape: /^(00075f.{6}).{20}$/, maker: 'Bosch'},
   {shape: /^4d454930000010008000(.{12})$/, maker: 'Panasonic'},
   {shape: /^3fa1fe68b9154053a3e1(.{12})$/, maker: 'TP-Link'},
+  {shape: /^00010010000110208000(.{12})$/, maker: 'Uniview'},
   {shape: /^.{8}5566778899aa(.{12})$/, maker: 'Xiongmai'},
   // The sample id of a widely copied ONVIF server.
   {shape: /^2419d68a2dd221b2a205(.{12})$/},
@@ -32,6 +33,9 @@ const families: {shape: RegExp; maker?: string}[] = [
   {shape: /^.{12}11b.[89ab].{3}(.{12})$/},
   {shape: /^(.{12})$/},
 ];
+
+/** Copied firmware keeps its sample's value, which no maker was ever assigned. */
+const madeUp = /^(.[26ae]|001122334455|000102030405)/;
 
 /**
  * Any other endpoint counts only if it ends in a camera maker's prefix: most
@@ -42,10 +46,9 @@ export const macInEndpoint = (endpoint: string) => {
   const tail = hex.slice(-12);
   const owner = makerWithOui(tail.slice(0, 6));
   const family = families.find(({shape}) => shape.test(hex));
+  const digits = family ? family.shape.exec(hex)?.[1] : owner && tail;
   return {
-    mac: family
-      ? macField(family.shape.exec(hex)?.[1])
-      : owner && macField(tail),
+    mac: digits && !madeUp.test(digits) ? macField(digits) : undefined,
     maker: family?.maker ?? owner,
   };
 };

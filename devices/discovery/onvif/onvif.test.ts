@@ -43,6 +43,14 @@ test.each([
   ],
   ['@MAC/00:00:00:00:00:00', {mac: undefined}],
   ['@hardware/NVR301-08', {kind: 'recorder'}],
+  ['@hardware/XRN-820S', {kind: 'recorder', maker: 'Hanwha'}],
+  ['@hardware/X1 @name/Network%20Video%20Recorder', {kind: 'recorder'}],
+  ['@hardware/X1 @name/NVR%20room @Profile/Streaming', {kind: 'camera'}],
+  ['@hardware/N841 @type/ptz @Profile/G', {kind: undefined}],
+  ['@hardware/X1 @type/IPC @Profile/G', {kind: 'camera'}],
+  ['@hardware/P3265-LV @Profile/G', {kind: 'camera'}],
+  ['@name/Vigilancia%20patio', {maker: undefined}],
+  ['@name/Canon_VB-H47', {maker: 'Canon'}],
   ['@hardware/A%1B%5B2J%E2%80%AEB', {model: 'A [2J B'}],
 ])('reads the scopes %j', (scopes, row) => {
   expect(read({scopes})).toMatchObject(row);
@@ -59,6 +67,9 @@ test.each([
   ],
   ['Xiongmai', '11223344-5566-7788-99aa-001231010203', '00:12:31:01:02:03'],
   ['Bosch', '00075f01-0203-0302-015f-0700075f015f', '00:07:5f:01:02:03'],
+  ['Uniview', '00010010-0001-1020-8000-c47905010203', 'c4:79:05:01:02:03'],
+  ['a copied', '2419d68a-2dd2-21b2-a205-4a0102030405', undefined],
+  ['a counting', '1419d68a-1dd2-11b2-a105-001122334455', undefined],
   ['a random', '7d1f0c52-91aa-4e03-8b6d-52c0e19a44f1', undefined],
   ['a multicast', '2419d68a-2dd2-21b2-a205-010203040506', undefined],
 ])('infers the MAC, or none, from %s endpoint', (_, id, mac) => {
@@ -96,6 +107,15 @@ test('takes a Hello and every match of a reply, and no Bye or fault', () => {
   );
   expect(rowsOf(match({element: 'Bye'}))).toEqual([]);
   expect(rowsOf('<Fault>No ProbeMatch</Fault>')).toEqual([]);
+});
+
+test.each([
+  ['tds:Device', '@Profile/C @Profile/A', 'other'],
+  ['dn:NetworkVideoDisplay', '', 'other'],
+  ['tds:Device', '@type/Network_Video_Storage', 'recorder'],
+  ['tds:Device', '@name/x', undefined],
+])('a %s that sends no video, with %j', (types, scopes, kind) => {
+  expect(read({types, scopes}).kind).toBe(kind);
 });
 
 test('leaves out what is only a Device', () => {

@@ -1,12 +1,13 @@
 /** ONVIF WS-Discovery: SOAP over UDP. */
 import {findAll, readXml, textOf} from '../../xml';
 import type {XmlElement} from '../../xml';
-import {kindIn, makerIn, statedMaker} from '../makers';
+import {makerIn, statedMaker} from '../makers';
 import {addressField, macField, textField} from '../sighting';
 import type {Sighting} from '../sighting';
 import type {WireProtocol} from '../wireProtocol';
 import {macInEndpoint, macInIpv6Host} from './hiddenMac';
-import {onvifProbes} from './probes';
+import {onvifKind} from './kind';
+import {typed, untyped} from './probes';
 import {readScopes} from './scopes';
 import {bestServiceAddress, readServiceAddresses} from './serviceAddresses';
 
@@ -22,7 +23,7 @@ const readMatch = (match: XmlElement, sender: string): Sighting[] => {
   // Printers, NAS boxes and Windows answer too, also with the type `Device`.
   if (
     !/onvif:\/\//i.test(scopeList) &&
-    !types.includes('NetworkVideo') &&
+    !/Network_?Video/.test(types) &&
     !services.some(({path}) => /\/onvif\//i.test(path))
   ) {
     return [];
@@ -42,12 +43,6 @@ const readMatch = (match: XmlElement, sender: string): Sighting[] => {
   const hidden = macInEndpoint(endpoint ?? '');
   const service = bestServiceAddress(services, sender);
   const addresses = [...new Set(hosts.filter(addressField))].sort();
-  const isRecorder = [
-    model,
-    ...names,
-    ...scopes('type'),
-    textOf(match, 'Extension'),
-  ].some(text => kindIn(text) === 'recorder');
   return [
     {
       protocol: 'onvif',
@@ -62,10 +57,7 @@ const readMatch = (match: XmlElement, sender: string): Sighting[] => {
       name: scopes('label', 'name')[0],
       serial: scopes('serialnumber', 'serial')[0],
       firmware: scopes('version')[0],
-      kind:
-        isRecorder || types.includes('NetworkVideoStorage')
-          ? 'recorder'
-          : (kindIn(model) ?? 'camera'),
+      kind: onvifKind(model, scopes, types, textOf(match, 'Extension')),
       onvifPort: service?.port,
       onvifPath: service?.path,
       onvifTls: service?.tls,
@@ -81,20 +73,17 @@ const readMatch = (match: XmlElement, sender: string): Sighting[] => {
   ];
 };
 
-const {transmitter, device, transmitterAsUsual, untyped} = onvifProbes;
-
 export const onvif: WireProtocol = {
   port: 3702,
   group: '239.255.255.250',
   answersToGroup: false,
-  round: [
-    transmitter,
-    device,
-    transmitterAsUsual,
+  round: nth => [
+    ...typed,
     untyped,
-    {...transmitter, broadcast: true},
+    // Each form goes to both broadcast addresses, which take turns.
+    {...typed[Math.floor(nth / 2) % typed.length], broadcast: true},
   ],
-  unicast: [transmitter, device, transmitterAsUsual],
+  unicast: typed,
   recognise(_, text) {
     // Devices reuse and copy message ids, so only the body tells replies apart.
     const body = text.slice(Math.max(0, text.indexOf('Body')));
@@ -103,6 +92,7 @@ export const onvif: WireProtocol = {
     }
     return {
       gist: body,
+      probeId: /RelatesTo[^<>]{0,200}>([^<]{1,200})/.exec(text)?.[1],
       parse(sender) {
         const root = readXml(text);
         return [...findAll(root, 'ProbeMatch'), ...findAll(root, 'Hello')]

@@ -28,13 +28,14 @@ const probe = (idScheme: string, body: string): Probe => ({
 
 const transmitter = 'NetworkVideoTransmitter';
 
-export const onvifProbes = {
-  /** TP-Link answers only to the `dp0` prefix. */
-  transmitter: probe('uuid:', types('dp0', network, transmitter)),
-  /** The one type that the standard requires; some recorders have no other. */
-  device: probe('uuid:', types('dp0', device, 'Device')),
-  /** The prefix and id scheme that most other clients use. */
-  transmitterAsUsual: probe('urn:uuid:', types('dn', network, transmitter)),
-  /** For devices with odd or missing types. Many others fault on it. */
-  untyped: probe('uuid:', ''),
-};
+export const typed = [
+  // TP-Link answers only to the `dp0` prefix.
+  probe('uuid:', types('dp0', network, transmitter)),
+  // The one type that the standard requires; some recorders have no other.
+  probe('uuid:', types('dp0', device, 'Device')),
+  // The prefix and id scheme that most other clients use.
+  probe('urn:uuid:', types('dn', network, transmitter)),
+];
+
+/** For devices with odd or missing types. Many others fault on it. */
+export const untyped = probe('uuid:', '');

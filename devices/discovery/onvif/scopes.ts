@@ -9,7 +9,7 @@ const decoded = (value: string) => {
 };
 
 const wanted =
-  /^(?:onvif:\/\/[^/]*\/(?:type\/(?=manufacturer\/))?(hardware|model|name|manufacturer|mfr|mac|macaddr|macaddress|serial|serialnumber|version|type)\/|odm:(name):)(.*)/i;
+  /^(?:onvif:\/\/[^/]*\/(?:type\/(?=manufacturer\/))?(hardware|model|name|manufacturer|mfr|mac|macaddr|macaddress|serial|serialnumber|version|type|profile)\/|odm:(name):)(.*)/i;
 
 /** Gives the values of the first of `keys`, in lower case, that has any. */
 export type Scopes = (...keys: string[]) => string[];
