@@ -92,9 +92,12 @@ test('nothing is backed up, moved to a new phone or reported to Google', () => {
 });
 
 test('Gradle copies the fonts in, and they exist', () => {
-  const copied = read('android/app/build.gradle').match(/@[^"]+\.ttf/g);
+  const copied = read('android/app/build.gradle').match(
+    /@[^"]+(\.ttf|LICENSE_FONT)/g,
+  );
   expect(copied).toEqual([
     ...Object.values(fontFiles),
+    '@expo-google-fonts/ibm-plex-sans/LICENSE_FONT',
     '@ant-design/icons-react-native/fonts/antoutline.ttf',
   ]);
   expect(copied.filter(font => !existsSync(`node_modules/${font}`))).toEqual(

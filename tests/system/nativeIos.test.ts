@@ -46,6 +46,7 @@ test('the fonts, texts and privacy manifest are copied into the app', () => {
     expect.arrayContaining([
       ...Object.keys(fontFiles).map(face => `${face}.ttf`),
       ...info.UIAppFonts,
+      'LICENSE_FONT',
       'InfoPlist.strings',
       'PrivacyInfo.xcprivacy',
     ]),
