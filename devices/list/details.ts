@@ -27,24 +27,24 @@ export const unchanging = ({
   mac,
 }: DeviceDetails): DeviceDetails => ({maker, model, serial, mac});
 
-/**
- * What still holds in the next scan, by the rows' keys. Nothing does for a row
- * that another unit could take over: one whose endpoint other units have too.
- */
+/** Cheap units share an endpoint, or have none, so that only the address names their row. */
+const mayPassToAnother = (row: Device, rows: Device[]) =>
+  (!row.mac || !!row.macInferred) &&
+  (!row.onvifEndpoint ||
+    rows.some(
+      other => other !== row && other.onvifEndpoint === row.onvifEndpoint,
+    ));
+
+/** What still holds in the next scan, by the rows' keys. */
 export const detailsToKeep = (
   details: Record<string, DeviceDetails>,
   rows: Device[],
-) => {
-  const sharesEndpoint = (key: string) => {
-    const endpoint = rows.find(row => row.key === key)?.onvifEndpoint;
-    return (
-      !!endpoint &&
-      rows.some(row => row.key !== key && row.onvifEndpoint === endpoint)
-    );
-  };
-  return Object.fromEntries(
+) =>
+  Object.fromEntries(
     Object.entries(details)
-      .filter(([key]) => !sharesEndpoint(key))
+      .filter(
+        ([key]) =>
+          !rows.some(row => row.key === key && mayPassToAnother(row, rows)),
+      )
       .map(([key, said]) => [key, unchanging(said)]),
   );
-};

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import {changesBetween} from './changes';
 import {devicesAsCsv} from './csv';
+import {detailsToKeep} from './details';
 import {flagsOf} from './flags';
 import {portsToCheck, webAddressesOf} from './ports';
 import {withRow} from './rows';
@@ -207,6 +208,21 @@ test('a re-addressed row takes its place in order, and duplicates are judged aga
     undefined,
   ]);
   expect(withRow(apart, row(9, {key: 'from another scan'}))).toHaveLength(4);
+});
+
+test('details outlast a scan only on a row that no other unit could take over', () => {
+  const rows = [
+    row(1, {onvifEndpoint: 'shared'}),
+    row(2, {mac: undefined, onvifEndpoint: 'own'}),
+    row(3, {mac: undefined, onvifEndpoint: 'shared'}),
+    row(4, {mac: undefined}),
+  ];
+  const said = {serial: 'S1', firmware: '1.0'};
+  const details = Object.fromEntries(rows.map(({key}) => [key, said]));
+  expect(detailsToKeep(details, rows)).toEqual({
+    [rows[0].key]: {serial: 'S1'},
+    [rows[1].key]: {serial: 'S1'},
+  });
 });
 
 describe('CSV', () => {

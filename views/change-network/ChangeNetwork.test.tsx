@@ -179,6 +179,8 @@ test('a unit with the same endpoint is not taken for a changed one that fell sil
   const twin = {...unit, ip: '192.168.1.22'};
   const {site, store} = await openNetworkSettings([unit, twin], oldIp);
   await send();
+  await until('Is this the right device?');
+  await press('This is the right device');
   await pass(500);
   site.change({devices: [twin]});
   await until('Sent, not confirmed');
