@@ -11,6 +11,7 @@ import {acceptanceMessages} from '../acceptance/messages';
 import {NetworkBadge} from '../unit/NetworkResult';
 import {unitSummary} from '../unit/unitWords';
 import {messages} from './messages';
+import {PositionBadge} from './PositionBadge';
 
 interface PositionRowProps {
   jobId: string;
@@ -22,11 +23,6 @@ export const PositionRow = memo<PositionRowProps>(
   ({jobId, point, handover}) => {
     const t = useTranslate();
     const {push} = useNavigation();
-    const status = handover
-      ? 'installed'
-      : point.leftOutReason === undefined
-        ? 'open'
-        : 'leftOut';
     const failed = countFailed(point.checks);
     const done = cameraChecks.filter(name => point.checks?.[name]).length;
     return (
@@ -35,10 +31,7 @@ export const PositionRow = memo<PositionRowProps>(
         detail={handover ? unitSummary(handover) : point.leftOutReason}
         onPress={() => push('PositionHandover', {jobId, pointId: point.id})}>
         <Inline>
-          <Badge
-            tone={handover ? 'good' : 'neutral'}
-            label={t(messages[`status.${status}`])}
-          />
+          <PositionBadge point={point} installed={!!handover} />
           {handover?.networkCheck && (
             <NetworkBadge result={handover.networkCheck.result} />
           )}

@@ -1,10 +1,11 @@
 import {memo} from 'react';
-import {Badge} from '../../components/Badge';
+import {Inline} from '../../components/layout';
 import {SwipeRow} from '../../components/SwipeRow';
 import type {LinkReading, Point} from '../../domain/job';
 import {leftToRight} from '../../domain/language';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/navigation';
+import {PositionBadge} from '../handover/PositionBadge';
 import {VerdictBadge} from '../link-measurement/VerdictBadge';
 import {messages} from './messages';
 import {useDeletePoint} from './useDeletePoint';
@@ -35,14 +36,12 @@ export const PointRow = memo(
         onPress={() =>
           navigation.push('PointEditor', {jobId, pointId: point.id})
         }
-        onDelete={askToDelete}
-        trailing={
-          point.leftOutReason !== undefined ? (
-            <Badge label={t(messages.leftOut)} />
-          ) : (
-            installed && <Badge tone="good" label={t(messages.installed)} />
-          )
-        }>
+        onDelete={askToDelete}>
+        {(installed || point.leftOutReason !== undefined) && (
+          <Inline>
+            <PositionBadge point={point} installed={installed} />
+          </Inline>
+        )}
         <VerdictBadge point={point} reading={reading} />
       </SwipeRow>
     );

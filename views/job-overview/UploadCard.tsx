@@ -1,10 +1,9 @@
 import type {FC} from 'react';
-import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
 import {Facts} from '../../components/Facts';
 import type {Fact} from '../../components/Facts';
-import {Inline} from '../../components/layout';
+import {Block, Inline} from '../../components/layout';
 import type {JobFile} from '../../domain/job';
 import {latest} from '../../domain/jobFacts';
 import {uploadNeed, usableUploadPct} from '../../domain/upload';
@@ -33,7 +32,7 @@ export const UploadCard: FC<{file: JobFile}> = ({file}) => {
     );
   }
   return (
-    <View>
+    <Block>
       <Inline>
         <AppText kind="header" role="heading">
           {t(messages.upload)}
@@ -52,6 +51,6 @@ export const UploadCard: FC<{file: JobFile}> = ({file}) => {
           : t(messages['upload.local'], {viewers})}
       </AppText>
       <Facts facts={facts} />
-    </View>
+    </Block>
   );
 };

@@ -19,8 +19,6 @@ export const messages = scopedMessages('overview', {
   reports: 'Reports',
   positions: 'Positions ({count})',
   noPositions: 'Add a point for each place where a camera will go.',
-  installed: 'Installed',
-  leftOut: 'Left out',
   photos: '{count, plural, one {# photo} other {# photos}}',
   site: 'Internet line',
   'site.none': 'Not measured yet. Use Measure site, near the router.',

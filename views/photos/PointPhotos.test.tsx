@@ -1,4 +1,6 @@
-import {dontSee, launch, press, see} from '../../tests/support/app';
+import {fireEvent} from '@testing-library/react-native';
+import {Image} from 'react-native';
+import {dontSee, launch, press, see, shown} from '../../tests/support/app';
 import {buildJob, openJob} from '../../tests/support/jobs';
 
 test('an installed photo is saved at once, and one that cannot be leaves no file', async () => {
@@ -39,4 +41,13 @@ test('an installed photo is saved at once, and one that cannot be leaves no file
   await press('Delete');
   dontSee('Delete photo');
   expect([photos(), pictures()]).toEqual([[], []]);
+});
+
+test('a photo whose file cannot be shown is marked, so that it can be found and deleted', async () => {
+  const photos = [{id: 'p', pointId: 'point-1', fileUri: 'photos/gone.jpg'}];
+  await openJob(await launch(), buildJob(1, {photos}));
+  await press('Position 1');
+  dontSee('Damaged');
+  fireEvent(shown().UNSAFE_getByType(Image), 'error');
+  see('Damaged');
 });

@@ -1,6 +1,10 @@
 import type {FC, PropsWithChildren} from 'react';
+import {useState} from 'react';
 import {Image, Pressable, StyleSheet, View} from 'react-native';
+import {Badge} from '../../components/Badge';
+import {useTranslate} from '../../helpers/locale';
 import {radius, space, themedStyles} from '../../helpers/theme';
+import {messages} from './messages';
 
 interface ThumbnailProps {
   uri: string;
@@ -20,7 +24,9 @@ export const Thumbnail: FC<PropsWithChildren<ThumbnailProps>> = ({
   onPress,
   children,
 }) => {
+  const t = useTranslate();
   const styles = useLook();
+  const [unreadable, setUnreadable] = useState<string>();
   return (
     <Pressable
       role={checked === undefined ? 'button' : 'checkbox'}
@@ -37,9 +43,15 @@ export const Thumbnail: FC<PropsWithChildren<ThumbnailProps>> = ({
       <Image
         source={{uri}}
         resizeMethod="resize"
+        onError={() => setUnreadable(uri)}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.marks}>{children}</View>
+      <View style={styles.marks}>
+        {unreadable === uri && (
+          <Badge tone="error" label={t(messages.damaged)} />
+        )}
+        {children}
+      </View>
     </Pressable>
   );
 };

@@ -5,6 +5,7 @@ export const messages = scopedMessages('photos', {
   pick: 'From library',
   photo: 'Photo {number}',
   label: 'Label',
+  damaged: 'Damaged',
   labelHint:
     'A device label can show a password. Open such a photo and mark it, to keep it out of reports.',
   'full.title': 'No room for more photos',

@@ -84,9 +84,10 @@ export const PointForm: FC<PointFormProps> = ({
         values,
         parsed,
       );
-      await dispatch(
-        editJob(jobId, draft => putPoint(draft, details, values.photos)),
-      );
+      // Going through a large job's photos is most of a save.
+      const edited =
+        photos.current === initialValues.photos ? undefined : photos.current;
+      await dispatch(editJob(jobId, draft => putPoint(draft, details, edited)));
       form.resetForm({values: {...values, name: details.name}});
       if (step === 'close') {
         await navigation.back();

@@ -231,6 +231,26 @@ test('a full disk issues nothing and keeps the signatures', async () => {
   see('Signed');
 });
 
+test('going back while the record is being listed leaves it issued, once', async () => {
+  const launched = await openReports();
+  await openPreview();
+  const {writeText} = launched.files;
+  const saving = jest
+    .spyOn(launched.files, 'writeText')
+    .mockImplementation((...write) =>
+      sleep(5000).then(() => writeText(...write)),
+    );
+  await press('Issue');
+  await press('Issue');
+  while (saving.mock.calls.length === 0) {
+    await pass();
+  }
+  await back();
+  await until('Never shared');
+  see('Signer name');
+  expect(stored(launched).records).toHaveLength(1);
+});
+
 test('a missing photo is named, and leaving photos out is a way on', async () => {
   await openReports({photos: [{...photo, fileUri: 'photos/gone.jpg'}]});
   await until(/A photo of “Position 1” is missing/);

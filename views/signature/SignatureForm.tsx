@@ -11,6 +11,7 @@ import {FormScreen} from '../../components/forms/FormScreen';
 import {Labelled} from '../../components/forms/Labelled';
 import {useRules} from '../../components/forms/rules';
 import {useForm} from '../../components/forms/useForm';
+import {Block} from '../../components/layout';
 import {signingMethods} from '../../domain/job';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/navigation';
@@ -33,23 +34,25 @@ const SignatureField: FC = () => {
   const {value, error, onChange} = useBinding<number[][]>('strokes');
   const label = t(messages.pad);
   return (
-    <Labelled
-      required
-      label={label}
-      hint={t(messages['pad.hint'])}
-      error={error}>
-      <SignaturePad
+    <Block>
+      <Labelled
+        required
         label={label}
-        strokes={value}
-        onStroke={stroke => onChange([...value, stroke])}
-      />
+        hint={t(messages['pad.hint'])}
+        error={error}>
+        <SignaturePad
+          label={label}
+          strokes={value}
+          onStroke={stroke => onChange([...value, stroke])}
+        />
+      </Labelled>
       <Button
         kind="link"
         icon="undo"
         label={t(messages.clear)}
         onPress={() => onChange([])}
       />
-    </Labelled>
+    </Block>
   );
 };
 
