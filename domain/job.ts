@@ -269,4 +269,3 @@ export type ReportOptions = Of<typeof reportOptionsSchema>;
 export type IssuedRecord = Of<typeof issuedRecordSchema>;
 export type Company = Of<typeof companySchema>;
 export type CheckResult = (typeof checkResults)[number];
-export type ReportType = (typeof reportTypes)[number];

@@ -5,7 +5,7 @@ import type {HouseClip} from '../services/ads';
 import {settingsChanged} from './settings';
 import type {Thunk} from './store';
 
-export type Reward = 'adFree' | 'cleanExport';
+type Reward = 'adFree' | 'cleanExport';
 
 export const adFreeMinutes = 30;
 /** Long enough to load and play the longest rewarded video. */

@@ -22,7 +22,7 @@ export const settingsSchema = v.object({
   watermarkCredits: v.optional(v.number(), 0),
 });
 
-export type SettingsState = v.InferOutput<typeof settingsSchema>;
+type SettingsState = v.InferOutput<typeof settingsSchema>;
 
 export const settingsSlice = createSlice({
   name: 'settings',

@@ -21,12 +21,12 @@ const indexBy = (
   return index;
 };
 
-export interface Match {
+interface Match {
   device: Device;
   by: 'mac' | 'serial';
 }
 
-export type Matcher = (unit: Unit) => Match | undefined;
+type Matcher = (unit: Unit) => Match | undefined;
 
 /**
  * Finds a unit among scanned devices by MAC or serial. An address proves

@@ -49,7 +49,7 @@ export const checkedAgainst = (
   };
 };
 
-export interface CheckTally extends Record<NetworkCheck['result'], number> {
+interface CheckTally extends Record<NetworkCheck['result'], number> {
   /** Undefined until a check has been made. */
   at?: string;
 }

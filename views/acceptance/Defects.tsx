@@ -1,15 +1,13 @@
 import type {FC} from 'react';
 import {Button} from '../../components/Button';
-import {useDialogs} from '../../components/dialogs';
 import {Block, Rows} from '../../components/layout';
-import {common} from '../../components/messages';
 import {SwipeRow} from '../../components/SwipeRow';
 import type {Defect} from '../../domain/job';
 import {leftToRight} from '../../domain/language';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/navigation';
 import {useJobFile} from '../../store/jobs';
-import {useHandoverEdit} from '../unit/useHandoverEdit';
+import {useRemoval} from '../unit/useRemoval';
 import {acceptanceMessages} from './messages';
 
 /** A description may run to pages, and a row shows how it starts. */
@@ -23,8 +21,7 @@ export const Defects: FC<{jobId: string; pointId?: string}> = ({
 }) => {
   const t = useTranslate();
   const {push} = useNavigation();
-  const {confirm} = useDialogs();
-  const edit = useHandoverEdit(jobId);
+  const askToRemove = useRemoval(jobId);
   const {acceptance, points} = useJobFile(jobId);
   const defects = acceptance.defects.filter(
     defect => !pointId || defect.pointId === pointId,
@@ -39,21 +36,18 @@ export const Defects: FC<{jobId: string; pointId?: string}> = ({
       .filter(Boolean)
       .join(' · ');
 
-  const remove = async (defect: Defect) => {
-    const wanted = await confirm({
-      title: t(acceptanceMessages['defect.delete']),
-      text: opening(defect.description),
-      confirm: t(common.delete),
-      destructive: true,
-    });
-    if (wanted) {
-      await edit(draft => {
+  const remove = (defect: Defect) =>
+    askToRemove(
+      {
+        title: t(acceptanceMessages['defect.delete']),
+        text: opening(defect.description),
+      },
+      draft => {
         draft.acceptance.defects = draft.acceptance.defects.filter(
           ({id}) => id !== defect.id,
         );
-      });
-    }
-  };
+      },
+    );
 
   return (
     <Block header={t(acceptanceMessages.defects)}>

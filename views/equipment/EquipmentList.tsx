@@ -1,10 +1,8 @@
 import type {FC} from 'react';
 import {FlatList} from 'react-native';
 import {Button} from '../../components/Button';
-import {useDialogs} from '../../components/dialogs';
 import {EmptyState} from '../../components/EmptyState';
 import {Inline} from '../../components/layout';
-import {common} from '../../components/messages';
 import {Screen} from '../../components/Screen';
 import {SwipeRow} from '../../components/SwipeRow';
 import type {Equipment} from '../../domain/job';
@@ -14,28 +12,21 @@ import {useJobFile} from '../../store/jobs';
 import {unitMessages} from '../unit/messages';
 import {NetworkBadge} from '../unit/NetworkResult';
 import {unitSummary} from '../unit/unitWords';
-import {useHandoverEdit} from '../unit/useHandoverEdit';
+import {useRemoval} from '../unit/useRemoval';
 import {equipmentMessages} from './messages';
 
 export const EquipmentList: FC<{jobId: string}> = ({jobId}) => {
   const t = useTranslate();
   const {push} = useNavigation();
-  const {confirm} = useDialogs();
-  const edit = useHandoverEdit(jobId);
+  const askToRemove = useRemoval(jobId);
 
-  const remove = async (item: Equipment) => {
-    const wanted = await confirm({
-      title: t(equipmentMessages.delete),
-      text: unitSummary(item),
-      confirm: t(common.delete),
-      destructive: true,
-    });
-    if (wanted) {
-      await edit(draft => {
+  const remove = (item: Equipment) =>
+    askToRemove(
+      {title: t(equipmentMessages.delete), text: unitSummary(item)},
+      draft => {
         draft.equipment = draft.equipment.filter(({id}) => id !== item.id);
-      });
-    }
-  };
+      },
+    );
 
   return (
     <Screen

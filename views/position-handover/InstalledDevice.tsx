@@ -1,6 +1,5 @@
 import type {FC} from 'react';
 import {Button} from '../../components/Button';
-import {useDialogs} from '../../components/dialogs';
 import {Facts} from '../../components/Facts';
 import {Block, Inline} from '../../components/layout';
 import {Notice} from '../../components/Notice';
@@ -15,6 +14,7 @@ import {unitMessages} from '../unit/messages';
 import {NetworkResult} from '../unit/NetworkResult';
 import {unitFacts} from '../unit/unitWords';
 import {useHandoverEdit} from '../unit/useHandoverEdit';
+import {useRemoval} from '../unit/useRemoval';
 import {messages} from './messages';
 
 interface InstalledDeviceProps {
@@ -32,21 +32,19 @@ export const InstalledDevice: FC<InstalledDeviceProps> = ({
 }) => {
   const t = useTranslate();
   const {push} = useNavigation();
-  const {confirm} = useDialogs();
+  const askToRemove = useRemoval(jobId);
   const edit = useHandoverEdit(jobId);
   const pointId = point.id;
 
-  const askToUnlink = async () => {
-    const wanted = await confirm({
-      title: t(messages['unlink.title']),
-      text: t(messages['unlink.text']),
-      confirm: t(messages.unlink),
-      destructive: true,
-    });
-    if (wanted) {
-      await edit(draft => unlink(draft, pointId));
-    }
-  };
+  const askToUnlink = () =>
+    askToRemove(
+      {
+        title: t(messages['unlink.title']),
+        text: t(messages['unlink.text']),
+        confirm: t(messages.unlink),
+      },
+      draft => unlink(draft, pointId),
+    );
 
   return (
     <>

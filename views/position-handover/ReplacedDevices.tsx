@@ -1,5 +1,4 @@
 import type {FC} from 'react';
-import {useDialogs} from '../../components/dialogs';
 import {Block, Rows} from '../../components/layout';
 import {common} from '../../components/messages';
 import {SwipeRow} from '../../components/SwipeRow';
@@ -8,7 +7,7 @@ import {shownMoment, useTranslate} from '../../helpers/locale';
 import {useJobFile} from '../../store/jobs';
 import {unitMessages} from '../unit/messages';
 import {identifierLines} from '../unit/unitWords';
-import {useHandoverEdit} from '../unit/useHandoverEdit';
+import {useRemoval} from '../unit/useRemoval';
 import {messages} from './messages';
 
 export const ReplacedDevices: FC<{jobId: string; pointId: string}> = ({
@@ -16,8 +15,7 @@ export const ReplacedDevices: FC<{jobId: string; pointId: string}> = ({
   pointId,
 }) => {
   const t = useTranslate();
-  const {confirm} = useDialogs();
-  const edit = useHandoverEdit(jobId);
+  const askToRemove = useRemoval(jobId);
   const replaced = useJobFile(jobId).replacements.filter(
     old => old.pointId === pointId,
   );
@@ -35,18 +33,10 @@ export const ReplacedDevices: FC<{jobId: string; pointId: string}> = ({
       : name;
   };
 
-  const remove = async (old: Replacement) => {
-    const wanted = await confirm({
-      title: t(messages['replaced.delete']),
-      confirm: t(common.delete),
-      destructive: true,
+  const remove = (old: Replacement) =>
+    askToRemove({title: t(messages['replaced.delete'])}, draft => {
+      draft.replacements = draft.replacements.filter(({id}) => id !== old.id);
     });
-    if (wanted) {
-      await edit(draft => {
-        draft.replacements = draft.replacements.filter(({id}) => id !== old.id);
-      });
-    }
-  };
 
   return (
     replaced.length > 0 && (
