@@ -7,14 +7,21 @@ type Callback = (error?: unknown, result?: unknown) => void;
 interface Client {
   options?: UdpOptions;
   socket?: UdpSocket;
-  /** iOS closed it after a failed send. Later sends leave, but nothing is heard. */
-  deaf?: boolean;
 }
 
 const errno: Record<string, string> = {
   addressInUse: 'EADDRINUSE (Address already in use)',
   denied: 'EPERM (Operation not permitted)',
   unreachable: 'ENETUNREACH (Network is unreachable)',
+};
+
+const iosFailure = (call: 'bind' | 'sendto', error: unknown) => {
+  if (call === 'bind') {
+    return 'Error in bind() function';
+  }
+  return faultOf(error) === 'denied'
+    ? 'No route to host'
+    : 'Network is unreachable';
 };
 
 /**
@@ -27,9 +34,9 @@ export const udpNativeModule = (
   emit: (event: string, body: object) => void,
 ) => {
   const clients = new Map<number, Client>();
-  const failure = (call: string, error: unknown) =>
+  const failure = (call: 'bind' | 'sendto', error: unknown) =>
     os === 'ios'
-      ? `Error in ${call}() function`
+      ? iosFailure(call, error)
       : {key: call, message: `${call} failed: ${errno[faultOf(error)]}`};
 
   const listen = async (client: Client, options: UdpOptions) => {
@@ -46,7 +53,6 @@ export const udpNativeModule = (
       listen(client, {
         port,
         onDatagram: ({bytes, ...from}) =>
-          client.deaf ||
           emit(`udp-${id}-data`, {
             ...from,
             data: Buffer.from(bytes).toString('base64'),
@@ -72,8 +78,7 @@ export const udpNativeModule = (
       const client = clients.get(id)!;
       client.socket!.send(Buffer.from(data, 'base64'), address, port).then(
         () => done(),
-        error =>
-          os === 'ios' ? (client.deaf = true) : done(failure('sendto', error)),
+        error => done(failure('sendto', error)),
       );
     },
     close(id: number, done: Callback) {
