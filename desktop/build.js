@@ -37,12 +37,13 @@ const buildForNode = (entry, outfile, options) =>
     bundle: true,
     platform: 'node',
     target: 'node20',
-    // The builds that the phone runs: Node's own compress to other bytes.
+    // The browser builds, which the phone runs too: Node's read their data from files.
     alias: {
       pdfkit: './node_modules/pdfkit/js/pdfkit.browser.mjs',
-      fontkit: './node_modules/fontkit/dist/browser/index.js',
+      fontkit: './node_modules/fontkit/dist/browser/core.js',
+      'fontkit/formats': './node_modules/fontkit/dist/browser/formats',
+      'fontkit/shapers': './node_modules/fontkit/dist/browser/shapers',
       '#binary-trie': './node_modules/unicode-properties/binaryTrie.browser.js',
-      '#dictionary-data': './node_modules/brotli/dec/dictionary-browser.js',
     },
     metafile: true,
     logLevel: 'silent',

@@ -1,18 +1,14 @@
 import type {JobFile} from '../domain/job';
+import {isRightToLeft} from '../domain/language';
 import {limits} from '../domain/limits';
 import type {Files} from '../platform/files';
 import {acceptanceContent} from './content/acceptanceContent';
 import {freeze} from './content/freeze';
-import {printedPhotos} from './content/printedPhotos';
-import type {Picture, Unissued} from './content/schema';
+import type {Unissued} from './content/schema';
 import {surveyContent} from './content/surveyContent';
 import {Pace} from './pace';
-import {
-  embeddedSize,
-  openPicture,
-  pictureError,
-  type PictureSource,
-} from './photos/openPicture';
+import {embeddedSize, type PictureSource} from './photos/openPicture';
+import {openPictures} from './photos/openPictures';
 import {ReportError} from './reportError';
 import type {ReportSource, Work} from './types';
 
@@ -51,59 +47,45 @@ const checkLimits = ({points, photos}: JobFile) => {
   }
 };
 
-/** Fonts and fixed text, then the attachment and its pages, then the pictures. */
-const estimateBytes = (json: Uint8Array, sources: Iterable<PictureSource>) =>
-  [...sources].reduce(
-    (sum, source) => sum + embeddedSize(source),
-    Math.round(50_000 + 2 * json.length),
+/** Fitted to reports of 2 to 512 positions: fonts, then text, then a survey's sections. */
+const textBytes = (content: Unissued) => {
+  const {length} = JSON.stringify(content);
+  return (
+    (isRightToLeft(content.language)
+      ? 105_000 + 10 * length
+      : 55_000 + 7 * length) +
+    (content.type === 'survey' ? 2200 * content.positions.length : 0)
   );
+};
 
 export const makeDraft = async (
   files: Files,
   source: ReportSource,
   work?: Work,
 ): Promise<Draft> => {
-  const {file, folder, options, logoPath, smallerCopy} = source;
+  const {file, options} = source;
   const pace = new Pace(work);
   await pace.step(0);
   checkLimits(file);
 
-  const sources = new Map<string, PictureSource>();
-  const open = async (path: string, position?: string) => {
-    const opened = await openPicture(files, {path, position});
-    sources.set(opened.picture.sha256, opened.source);
-    return opened.picture;
-  };
-  const logo = logoPath ? await open(logoPath) : undefined;
-
-  const names = new Map(file.points.map(({id, name}) => [id, name]));
-  const photos = printedPhotos(file, options);
-  const byPhotoId = new Map<string, Picture>();
-  const photoPaths: string[] = [];
-  for (const photo of photos) {
-    const position = names.get(photo.pointId);
-    let path = `${folder}/${photo.fileUri}`;
-    if (smallerCopy) {
-      if ((await files.size(path)) === undefined) {
-        throw pictureError('photoMissing', {path, position}, 'is missing');
-      }
-      path = await smallerCopy(photo, path);
-    }
-    byPhotoId.set(photo.id, await open(path, position));
-    photoPaths.push(path);
-    await pace.step(photoPaths.length / (photos.length + 1));
-  }
-
+  const {pictures, sources, photoPaths} = await openPictures(
+    files,
+    source,
+    pace,
+  );
   const gather =
     options.type === 'acceptance' ? acceptanceContent : surveyContent;
-  const {content, json, fingerprint} = await freeze<Unissued>(
+  const {content, fingerprint} = await freeze<Unissued>(
     files,
-    gather(source, {logo, byPhotoId}),
+    gather(source, pictures),
   );
   await pace.step(1);
   return {
     digest: fingerprint,
-    expectedBytes: estimateBytes(json, sources.values()),
+    expectedBytes: [...sources.values()].reduce(
+      (sum, picture) => sum + embeddedSize(picture),
+      textBytes(content),
+    ),
     photoPaths,
     jobId: file.job.id,
     content,

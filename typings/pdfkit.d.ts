@@ -37,6 +37,7 @@ declare module 'pdfkit' {
       size: [number, number];
       margin: number;
       font: null;
+      compress: boolean;
       autoFirstPage: boolean;
       pdfVersion: '1.7';
       subset: 'PDF/A-3b';

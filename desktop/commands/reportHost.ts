@@ -4,10 +4,10 @@ import type {ReportHost, Work} from '../../reports';
 import {nodeFiles} from '../node/files';
 import {loadNodeFont} from '../node/fonts';
 
-/** Runs `use` with a private scratch folder in `parent`, removed even on Ctrl-C. */
+/** Calls `run` with a private scratch folder in `parent`, removed even on Ctrl-C. */
 export const withReportHost = async <Result>(
   parent: string,
-  use: (host: ReportHost, work: Work) => Promise<Result>,
+  run: (host: ReportHost, work: Work) => Promise<Result>,
 ) => {
   const cacheDir = await mkdtemp(join(parent, '.camera-survey-'));
   const stop = new AbortController();
@@ -15,7 +15,7 @@ export const withReportHost = async <Result>(
   process.once('SIGINT', abort).once('SIGTERM', abort);
   try {
     const host = {files: {...nodeFiles, cacheDir}, loadFont: loadNodeFont};
-    return await use(host, {signal: stop.signal});
+    return await run(host, {signal: stop.signal});
   } finally {
     process.off('SIGINT', abort).off('SIGTERM', abort);
     await nodeFiles.remove(cacheDir);

@@ -1,12 +1,12 @@
-import {cameraChecks, systemChecks, type CheckResult} from '../../domain/job';
 import type {AcceptanceContent} from '../content/schema';
 import {banner, bullets, facts, tiles} from '../layout/blocks';
 import type {Flow} from '../layout/flow';
 import {photoGrid} from '../layout/photoGrid';
-import {table, type Cell} from '../layout/table';
+import {table} from '../layout/table';
 import {styles} from '../layout/theme';
 import {styled} from '../layout/typesetter';
 import type {Wording} from '../wording';
+import {checkSections} from './checks';
 import {deviceSections} from './devices';
 import {
   captioned,
@@ -35,18 +35,6 @@ const outcomeColours = {
   notAccepted: 'bad',
   open: 'muted',
 } as const;
-
-const resultStyles = {
-  pass: {...styles.cellStrong, colour: 'good'},
-  fail: {...styles.cellStrong, colour: 'bad'},
-  notApplicable: styles.cell,
-  notChecked: styles.label,
-} as const;
-
-const resultCell = (
-  {say}: Wording,
-  result: CheckResult | 'notChecked' = 'notChecked',
-): Cell => [styled(say(`check.${result}`), resultStyles[result])];
 
 const summary: Section = async (flow, words, content) => {
   const {say} = words;
@@ -85,42 +73,6 @@ const summary: Section = async (flow, words, content) => {
       styled(say(`tally.${name}`), styles.label),
     ]),
   );
-};
-
-const checks: Section = async (flow, words, content) => {
-  const {say} = words;
-  if (content.positions.some(position => position.checks)) {
-    await flow.heading(say('section.cameraChecks'));
-    await table(
-      flow,
-      [
-        ...positionColumns(words),
-        ...cameraChecks.map(name => ({title: say(`check.${name}`), least: 96})),
-      ],
-      content.positions
-        .filter(position => position.device || position.checks)
-        .map(position => [
-          ...positionCells(position),
-          ...cameraChecks.map(name =>
-            resultCell(words, position.checks?.[name]),
-          ),
-        ]),
-    );
-  }
-  if (content.systemChecks) {
-    await flow.heading(say('section.systemChecks'));
-    await table(
-      flow,
-      [
-        {title: say('column.check'), share: 1},
-        {title: say('column.result'), least: 96},
-      ],
-      systemChecks.map(name => [
-        written(say(`check.${name}`)),
-        resultCell(words, content.systemChecks?.[name]),
-      ]),
-    );
-  }
 };
 
 const defectList: Section = async (flow, words, {defects, positions}) => {
@@ -205,7 +157,7 @@ export const acceptancePages: Section = async (...page) => {
   for (const section of [
     summary,
     deviceSections,
-    checks,
+    checkSections,
     defectList,
     notes,
     photos,

@@ -3,8 +3,9 @@ import type {Content, PrintedSignature} from '../content/schema';
 import type {Flow} from '../layout/flow';
 import {bodyWidth, styles} from '../layout/theme';
 import {heightOf, styled, type Text} from '../layout/typesetter';
+import {inline} from '../text/marking';
 import type {Wording} from '../wording';
-import {identifier, written} from './parts';
+import {identifier} from './parts';
 
 const gap = 15;
 const inset = 10;
@@ -27,7 +28,7 @@ const setParty = async (
     head: await type.set(
       [
         styled(say(`signing.${role}`), styles.columnTitle),
-        ...written(name, styles.strong),
+        ...(name ? [styled(inline(name), styles.strong)] : []),
         ...(!name && method === 'paper'
           ? [styled(say('signing.name'), styles.label)]
           : []),

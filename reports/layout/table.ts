@@ -26,28 +26,20 @@ const slack = 0.1;
 /** A table this small stays on one page. */
 const small = {rows: 8, height: 200};
 
-const neededWidth = (type: Typesetter, text: Text) =>
-  (text.whole ? [text.text] : text.text.split(/[ \n]/)).reduce(
-    (widest, part) => Math.max(widest, type.measure({...text, text: part})),
-    0,
-  );
-
 /** Where the columns ask for too much, the widest identifiers give way first. */
-const columnWidths = (
+const columnWidths = async (
   type: Typesetter,
   columns: readonly Column[],
   rows: readonly Cell[][],
 ) => {
-  const widths = columns.map(({title = '', share, least = 0}, index) =>
-    [
+  const widths: number[] = [];
+  for (const [index, {title = '', share, least = 0}] of columns.entries()) {
+    const needed = await type.leastWidth([
       styled(title, styles.columnTitle),
       ...(share ? [] : rows.flatMap(row => row[index])),
-    ].reduce(
-      (widest, text) =>
-        Math.max(widest, neededWidth(type, text) + 2 * padding.x + slack),
-      least,
-    ),
-  );
+    ]);
+    widths.push(Math.max(least, needed + 2 * padding.x + slack));
+  }
   const total = () => widths.reduce((sum, width) => sum + width);
   for (let cap = bodyWidth; total() > bodyWidth && cap > 30; cap -= 1) {
     columns.forEach(({share}, index) => {
@@ -71,7 +63,7 @@ export const table = async (
   rows: readonly Cell[][],
 ) => {
   const {type} = flow;
-  const widths = columnWidths(type, columns, rows);
+  const widths = await columnWidths(type, columns, rows);
   const setRow = async (cells: readonly Cell[]) => {
     const strips: Strip[] = [];
     let x = padding.x;

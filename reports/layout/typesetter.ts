@@ -51,6 +51,20 @@ export class Typesetter {
     return (widest * text.size) / 1000;
   }
 
+  /** The width at which no identifier and no word has to break. */
+  async leastWidth(texts: readonly Text[]) {
+    let widest = 0;
+    for (const text of texts) {
+      for (const part of text.whole ? [text.text] : text.text.split(/[ \n]/)) {
+        widest = Math.max(widest, this.measure({...text, text: part}));
+      }
+      if (this.pace.due) {
+        await this.pace.step();
+      }
+    }
+    return widest;
+  }
+
   /** The texts one below another, wrapped to `width`. */
   async set(texts: readonly Text[], width: number) {
     const lines: SetLine[] = [];

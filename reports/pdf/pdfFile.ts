@@ -49,6 +49,8 @@ export class PdfFile {
       size: [sheet.width, sheet.height],
       margin: 0,
       font: null,
+      // Deflating takes longer than laying out, and would tie the bytes to a compressor.
+      compress: false,
       autoFirstPage: false,
       pdfVersion: '1.7',
       subset: 'PDF/A-3b',

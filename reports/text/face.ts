@@ -1,6 +1,7 @@
 import type {Font, Glyph, GlyphRun} from 'fontkit';
 import type {EmbeddedFont} from 'pdfkit';
 import {isCombining} from './characters';
+import {pathOf} from './glyphPath';
 
 /** A piece of text in one face and direction. Lengths are in thousandths of an em. */
 export interface Shaped {
@@ -15,24 +16,21 @@ export interface Shaped {
 /** A long report has more distinct words than are worth the memory. */
 const cachedWords = 20_000;
 const space = 0x20;
+/** Latin and Cyrillic with no combining marks: a glyph to each character. */
+const plainLetters = /^[ -\u024f\u0400-\u0482\u2010-\u2027\ufffd]*$/;
+const digit = /\d/;
 
-const pathOf = (glyph: Glyph) => {
-  let [x, y] = [0, 0];
-  const operators = glyph.path.commands.map(({command, args}) => {
-    let points = args;
-    if (command === 'quadraticCurveTo') {
-      const [cx, cy, endX, endY] = args;
-      points = [x + 2 * cx, y + 2 * cy, endX + 2 * cx, endY + 2 * cy]
-        .map(sum => sum / 3)
-        .concat(endX, endY);
-    }
-    [x, y] = points.slice(-2);
-    const operator = {moveTo: 'm', lineTo: 'l', closePath: 'h'}[
-      command as string
-    ];
-    return [...points.map(Math.round), operator ?? 'c'].join(' ');
-  });
-  return operators.length > 0 ? `${operators.join(' ')} f` : '';
+const remembered = <Key, Value>(
+  memo: Map<Key, Value>,
+  key: Key,
+  make: () => Value,
+) => {
+  let value = memo.get(key);
+  if (value === undefined) {
+    value = make();
+    memo.set(key, value);
+  }
+  return value;
 };
 
 /** Vowel marks as text would break a word apart for search and copy. */
@@ -42,6 +40,8 @@ const isDrawnAsPath = ({codePoints}: Glyph) =>
 /** One font within one document. All four have 1,000 units to the em. */
 export class Face {
   private readonly words = new Map<string, Shaped>();
+  private readonly letters = new Map<string, {code: string; width: number}>();
+  private readonly kerning = new Map<string, number>();
   private readonly paths = new Map<number, string>();
 
   constructor(
@@ -59,21 +59,49 @@ export class Face {
   }
 
   shape(text: string, rightToLeft: boolean): Shaped {
-    const key = (rightToLeft ? '<' : '>') + text;
-    let shaped = this.words.get(key);
-    if (!shaped) {
-      shaped = this.encode(this.layout(text, rightToLeft), isDrawnAsPath);
-      if (this.words.size >= cachedWords) {
-        this.words.clear();
-      }
-      this.words.set(key, shaped);
+    if (this.words.size > cachedWords) {
+      this.words.clear();
     }
-    return shaped;
+    return remembered(this.words, (rightToLeft ? '<' : '>') + text, () =>
+      this.script === 'latn' && !rightToLeft && plainLetters.test(text)
+        ? this.spell(text)
+        : this.encode(this.layout(text, rightToLeft), isDrawnAsPath),
+    );
   }
 
   /** Wholly as paths, which search and copy pass over. */
   trace(text: string, rightToLeft: boolean): Shaped {
     return this.encode(this.layout(text, rightToLeft), () => true);
+  }
+
+  /** Serials never repeat but their letters do, so this is far quicker than `layout`. */
+  private spell(text: string): Shaped {
+    let [width, show] = [0, ''];
+    for (let at = 0; at < text.length; at++) {
+      const letter = this.letter(text[at]);
+      const kern = at > 0 ? this.kern(text[at - 1] + text[at]) : 0;
+      show += kern ? `>${-kern}<${letter.code}` : letter.code;
+      width += kern + letter.width;
+    }
+    return {face: this, width, show: show && `<${show}>`, outlines: ''};
+  }
+
+  private letter(char: string) {
+    return remembered(this.letters, char, () => {
+      const glyph = this.font.glyphForCodePoint(char.charCodeAt(0));
+      return {code: this.embed(glyph, false), width: glyph.advanceWidth};
+    });
+  }
+
+  /** Digits are left unkerned, so that they line up down a column. */
+  private kern(pair: string) {
+    return remembered(this.kerning, pair, () =>
+      digit.test(pair)
+        ? 0
+        : this.layout(pair, false).advanceWidth -
+          this.letter(pair[0]).width -
+          this.letter(pair[1]).width,
+    );
   }
 
   private layout(text: string, rightToLeft: boolean) {
@@ -93,9 +121,10 @@ export class Face {
       const {xAdvance, xOffset, yOffset} = run.positions[index];
       const x = shaped.width + xOffset;
       if (asPath(glyph)) {
-        shaped.outlines += `q 1 0 0 1 ${x} ${yOffset} cm ${this.path(glyph)} Q `;
+        const path = remembered(this.paths, glyph.id, () => pathOf(glyph));
+        shaped.outlines += `q 1 0 0 1 ${x} ${yOffset} cm ${path} Q `;
       } else if (xAdvance > 0 || glyph.codePoints[0] !== space) {
-        const code = this.embed(glyph, run.direction === 'rtl');
+        const code = `<${this.embed(glyph, run.direction === 'rtl')}>`;
         moveTo(x);
         shaped.show +=
           yOffset === 0 ? code : `]TJ ${yOffset / 1000} Ts[${code}]TJ 0 Ts[`;
@@ -116,12 +145,6 @@ export class Face {
     unicode[number] ??= rightToLeft
       ? [...glyph.codePoints].reverse()
       : glyph.codePoints;
-    return `<${number.toString(16).padStart(4, '0')}>`;
-  }
-
-  private path(glyph: Glyph) {
-    const path = this.paths.get(glyph.id) ?? pathOf(glyph);
-    this.paths.set(glyph.id, path);
-    return path;
+    return number.toString(16).padStart(4, '0');
   }
 }

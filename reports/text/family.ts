@@ -1,8 +1,14 @@
-import {create, type Font} from 'fontkit';
+import {create, registerFormat, registerShaper, type Font} from 'fontkit';
+import {TTFFont} from 'fontkit/formats/TTFFont';
+import {ArabicShaper} from 'fontkit/shapers/ArabicShaper';
 import type {PDFDocument} from 'pdfkit';
 import type {FontFace, FontLoader} from '../../platform/fonts';
 import {arabicScript} from './characters';
 import {Face} from './face';
+
+// All that the reports need of fontkit, so a bundler may give them its bare core.
+registerFormat(TTFFont);
+registerShaper(ArabicShaper);
 
 /** The faces of one weight. The Arabic one is loaded only for a report that has Arabic. */
 export interface Family {
