@@ -4,7 +4,7 @@ import type {Catalogue} from './en';
 export const ar: Catalogue = {
   'acceptance.against.defects': 'عيوب مفتوحة: {count, number}',
   'acceptance.against.failed': 'فحوص غير مطابقة: {count, number}',
-  'acceptance.against.open': 'مواضع مفتوحة: {count, number}',
+  'acceptance.against.open': 'مواضع بلا جهاز: {count, number}',
   'acceptance.against.title': 'قد يكون «مقبول مع تحفظات» أنسب',
   'acceptance.check.clock': 'التاريخ والوقت صحيحان',
   'acceptance.check.night': 'الصورة الليلية',
@@ -122,12 +122,12 @@ export const ar: Catalogue = {
   'changeNetwork.stop.notActivated': 'الجهاز غير مفعّل',
   'changeNetwork.stop.notOnWifi': 'لا يوجد اتصال Wi-Fi',
   'changeNetwork.stop.otherDevice': 'ردّ جهاز آخر',
-  'changeNetwork.stop.otherMake': 'لا يمكن تغيير أجهزة هذه الشركة من هنا',
+  'changeNetwork.stop.otherMake': 'لا يمكن ضبط أجهزة هذه الشركة من هنا',
   'changeNetwork.stop.outOfReach': 'تعذّر الوصول إلى الجهاز',
   'changeNetwork.stop.portClosed': 'بروتوكول DVRIP غير متاح',
   'changeNetwork.stop.portInUse': 'المنفذ مستخدم',
   'changeNetwork.stop.refused': 'رفض الجهاز الطلب',
-  'changeNetwork.stop.timeout': 'لم يرد الجهاز',
+  'changeNetwork.stop.timeout': 'لم يستجب الجهاز',
   'changeNetwork.stop.unidentified': 'هل هذا هو الجهاز الصحيح؟',
   'changeNetwork.stop.unsupported': 'هذا البرنامج الثابت غير مدعوم',
   'changeNetwork.stop.wrongPassword': 'اسم المستخدم أو كلمة المرور خاطئة',
@@ -169,18 +169,18 @@ export const ar: Catalogue = {
   'changeNetwork.verdict.applied': 'تم تغيير الإعدادات',
   'changeNetwork.verdict.notApplied': 'لم يُطبَّق',
   'changeNetwork.verdict.partlyApplied': 'طُبّق جزئيًا',
-  'changeNetwork.verdict.restartNeeded': 'يلزم إعادة التشغيل',
+  'changeNetwork.verdict.restartNeeded': 'تلزم إعادة التشغيل',
   'changeNetwork.verdict.unconfirmed': 'أُرسل ولم يتأكد',
   'changeNetwork.verdictText.applied':
     'إذا كان جهاز تسجيل يستخدم هذا الجهاز، فأدخل فيه العنوان والمنافذ الجديدة أيضًا.',
   'changeNetwork.verdictText.notApplied':
     'الإعدادات الجديدة ليست على الجهاز. يعرض الجدول قيمه الحالية.',
   'changeNetwork.verdictText.partlyApplied':
-    'قبل الجهاز بعض الإعدادات فقط. يعرض الجدول قيمه الحالية.',
+    'قبِل الجهاز بعض الإعدادات فقط. يعرض الجدول قيمه الحالية.',
   'changeNetwork.verdictText.restartNeeded':
     'بعض الإعدادات لا تسري إلا بعد إعادة التشغيل. أطفئ الجهاز وشغّله ثم أعد الفحص.',
   'changeNetwork.verdictText.unconfirmed':
-    'لم يُظهر الجهاز الإعدادات الجديدة. ربما يعيد التشغيل أو يكون في شبكة فرعية لا يسمعها الهاتف. اعتبر العنوانين القديم والجديد مشغولين.',
+    'لم يُظهر الجهاز الإعدادات الجديدة. ربما يعيد التشغيل أو يكون في شبكة فرعية لا يصل إليها الهاتف. اعتبر العنوانين القديم والجديد مشغولين.',
   'changeNetwork.wanted': 'المطلوب',
   'common.cancel': 'إلغاء',
   'common.delete': 'حذف',
@@ -217,14 +217,14 @@ export const ar: Catalogue = {
   'device.rescan': 'إعادة فحص هذا الجهاز',
   'device.rescan.found': 'استجاب الجهاز على {ip}.',
   'device.rescan.silent':
-    'لم يستجب الجهاز. تحقق من الطاقة والكابل. التفاصيل المعروضة سابقة.',
+    'لم يستجب الجهاز. تحقق من الطاقة والكابل. التفاصيل المعروضة من فحص سابق.',
   'device.signIn': 'تسجيل الدخول لقراءة التفاصيل',
   'device.signIn.duplicate':
     'لا يمكن قراءة التفاصيل ما دام لجهاز آخر العنوان نفسه.',
   'device.signIn.unreachable':
     'يمكن قراءة التفاصيل متى صار الهاتف والجهاز على شبكة فرعية واحدة.',
   'device.unlisted':
-    'لم يُدرج الفحص الأخير هذا الجهاز. التفاصيل المعروضة سابقة.',
+    'لم يُدرج الفحص الأخير هذا الجهاز. التفاصيل المعروضة من فحص سابق.',
   'device.web': 'فتح واجهة الويب',
   'equipment.add': 'إضافة معدات',
   'equipment.delete': 'هل تريد إزالته من القائمة؟',
@@ -240,9 +240,8 @@ export const ar: Catalogue = {
   'forms.discard.confirm': 'تجاهل',
   'forms.discard.keep': 'متابعة التعديل',
   'forms.discard.title': 'هل تريد تجاهل التغييرات؟',
-  'forms.notIp': 'أدخل أربعة أرقام من 0 إلى 255، مثل {example}.',
-  'forms.notMac':
-    'أدخل الخانات الست عشرية الاثنتي عشرة لعنوان MAC، مثل {example}.',
+  'forms.notIp': 'أدخل أربعة أعداد من 0 إلى 255، مثل {example}.',
+  'forms.notMac': 'أدخل عنوان MAC من 12 خانة سداسية عشرية، مثل {example}.',
   'forms.notNumber': 'أدخل رقمًا.',
   'forms.notWhole': 'أدخل عددًا صحيحًا.',
   'forms.outOfRange': 'أدخل قيمة من {min} إلى {max}.',
@@ -253,7 +252,7 @@ export const ar: Catalogue = {
   'handover.check.noneSeen.record': 'تسجيل النتيجة',
   'handover.check.noneSeen.text':
     'ظهر بعضها في المرة السابقة. هل الهاتف متصل بشبكة Wi-Fi الخاصة بالموقع؟ تسجيل هذه النتيجة يحل محل النتائج السابقة.',
-  'handover.check.noneSeen.title': 'لم يردّ أي من الأجهزة المربوطة',
+  'handover.check.noneSeen.title': 'لم يستجب أي من الأجهزة المربوطة',
   'handover.check.notRecorded': 'لم يكتمل الفحص، فلم يُسجَّل شيء.',
   'handover.check.start': 'التحقق عبر الشبكة',
   'handover.check.stop': 'إيقاف',
@@ -269,7 +268,7 @@ export const ar: Catalogue = {
   'handover.reports': 'التقارير',
   'handover.status.installed': 'مركّب',
   'handover.status.leftOut': 'مستبعد',
-  'handover.status.open': 'مفتوح',
+  'handover.status.open': 'بلا جهاز',
   'handover.title': 'التسليم',
   'handover.type': 'كتابة',
   'houseClip.left': 'المكافأة بعد {seconds} ث',
@@ -313,7 +312,7 @@ export const ar: Catalogue = {
   'jobs.delete.onlyCopy': 'لم يُشارَك قط: هذه هي النسخة الوحيدة',
   'jobs.delete.text':
     'ستُحذف مواضعه وصوره وقياساته وتقاريره من هذا الهاتف. لا يمكن التراجع عن ذلك.',
-  'jobs.delete.title': 'حذف «{customer}»؟',
+  'jobs.delete.title': 'هل تريد حذف «{customer}»؟',
   'jobs.delete.unknown': 'تتعذّر قراءته، وقد يحتوي على محاضر موقّعة.',
   'jobs.empty.text':
     'يضم المشروع موقعًا واحدًا: مواضع الكاميرات والقياسات والتسليم والتقارير.',
@@ -325,7 +324,7 @@ export const ar: Catalogue = {
   'jobs.problem.damaged': 'تالف',
   'jobs.problem.newer': 'يحتاج إلى إصدار أحدث',
   'jobs.problem.unreadable': 'تعذّرت قراءته',
-  'jobs.search': 'البحث بالعميل أو العنوان',
+  'jobs.search': 'البحث باسم العميل أو العنوان',
   'jobs.status.draft': 'مسودة',
   'jobs.status.installed': 'تم التركيب',
   'jobs.status.surveyed': 'تمت المعاينة',
@@ -376,7 +375,7 @@ export const ar: Catalogue = {
   'line.form.upMbps': 'الرفع (Mbps)',
   'line.intro':
     'قف قرب الموجّه وأنت متصل بشبكة Wi-Fi الخاصة بالموقع. يشغل الاختبار الخط نحو 25 ثانية.',
-  'line.isp': 'المزوّد',
+  'line.isp': 'مزوّد الخدمة',
   'line.last': 'آخر قياس',
   'line.noServer':
     'حدّد عنوان خادم LibreSpeed، أو أجرِ اختبار سرعة آخر وأدخل قيمه.',
@@ -398,29 +397,29 @@ export const ar: Catalogue = {
   'link.finding': 'جارٍ البحث عن الموجّه…',
   'link.hold': 'أمسك الهاتف ثابتًا في مكان الكاميرا.',
   'link.iosNotice':
-    'لا تُظهر أجهزة iPhone وiPad للتطبيقات إشارة Wi-Fi ولا القناة ولا سرعة الاتصال ولا الشبكات القريبة. تعتمد الدرجة على زمن الاستجابة والتذبذب والفقدان، ولذلك تظهر نطاقًا. التقييم الكامل يتطلب Android.',
+    'لا تُظهر أجهزة iPhone وiPad للتطبيقات إشارة Wi-Fi ولا القناة ولا سرعة الاتصال ولا الشبكات القريبة. تعتمد الدرجة على زمن الاستجابة والتذبذب والفقدان، ولذلك تُعطى على شكل مدى. التقييم الكامل يتطلب Android.',
   'link.item.channel': 'القناة',
   'link.item.linkRate': 'سرعة الاتصال',
   'link.item.signal': 'الإشارة',
   'link.linkRate': 'سرعة الاتصال',
   'link.missing': 'لم يُقَس: {items}',
   'link.noAnswer':
-    'لا توجد درجة. إما أن الاتصال منقطع هنا، أو أن الموجّه يتجاهل الحزم. قِس بجوار الموجّه لتعرف السبب.',
+    'لا توجد درجة. إما أن الاتصال منقطع هنا، أو أن الموجّه يتجاهل حزم الاختبار. قِس بجوار الموجّه لتعرف السبب.',
   'link.outOf': '{score} من 100',
-  'link.probing': 'الحزمة {done} من {total}',
+  'link.probing': 'الاختبار {done} من {total}',
   'link.score': 'الدرجة',
-  'link.sent': 'الحزم المرسلة',
+  'link.sent': 'الاختبارات المرسلة',
   'link.signal': 'الإشارة',
   'link.stopped': 'توقف القياس. لم يُحفظ شيء.',
   'link.title': 'قياس الاتصال',
   'link.verdict.cabled': 'سلكي',
   'link.verdict.fair': 'مقبول',
   'link.verdict.good': 'جيد',
-  'link.verdict.noAnswer': 'لم يردّ الموجّه',
+  'link.verdict.noAnswer': 'لم يستجب الموجّه',
   'link.verdict.notMeasured': 'لم يُقَس',
   'link.verdict.poor': 'ضعيف',
   'linking.done': 'تم',
-  'linking.finished': 'لم يبقَ موضع مفتوح',
+  'linking.finished': 'اكتملت كل المواضع',
   'linking.link': 'ربط',
   'linking.linkAnyway': 'الربط على أي حال',
   'linking.linked': 'تم الربط: {position}',
@@ -430,7 +429,7 @@ export const ar: Catalogue = {
   'linking.planned': 'المخطط: {model}',
   'linking.question': 'هل تريد الربط بالموضع {position}؟',
   'linking.remaining':
-    '{count, plural, one {بقي موضع واحد} two {بقي موضعان} few {بقيت # مواضع} many {بقي # موضعًا} other {بقي # موضع}}',
+    '{count, plural, zero {لم يبقَ أي موضع} one {بقي موضع واحد} two {بقي موضعان} few {بقيت # مواضع} many {بقي # موضعًا} other {بقي # موضع}}',
   'linking.skip': 'تخطي',
   'linking.title': 'ربط الأجهزة',
   'linking.undo': 'تراجع',
@@ -438,7 +437,7 @@ export const ar: Catalogue = {
   'measuring.at': 'الوقت',
   'measuring.done': 'تم',
   'measuring.fault.backgrounded':
-    'غادر التطبيق الشاشة، وهذا يفسد قياس الزمن. أبقِه مفتوحًا وأعد المحاولة.',
+    'انتقل التطبيق إلى الخلفية، وهذا يفسد قياس الزمن. أبقِه مفتوحًا وأعد المحاولة.',
   'measuring.fault.denied':
     'لا يسمح الهاتف للتطبيق بالوصول إلى هذه الشبكة. اسمح بالوصول إلى الشبكة المحلية من إعداداته، وأوقف أي VPN.',
   'measuring.fault.failed':
@@ -488,14 +487,14 @@ export const ar: Catalogue = {
   'overview.delete.readings': 'قياسات الاتصال: {count}',
   'overview.delete.replacements': 'الأجهزة المستبدلة: {count}',
   'overview.delete.text': 'لا يمكن التراجع عن ذلك.',
-  'overview.delete.title': 'حذف «{name}»؟',
+  'overview.delete.title': 'هل تريد حذف «{name}»؟',
   'overview.delete.with': 'سيُحذف معه:',
   'overview.handover': 'التسليم',
-  'overview.measureSite': 'قياس خط الموقع',
+  'overview.measureSite': 'قياس الموقع',
   'overview.noPositions': 'أضف موضعًا لكل مكان ستُركّب فيه كاميرا.',
   'overview.opening': 'جارٍ فتح المشروع…',
   'overview.photos':
-    '{count, plural, one {صورة واحدة} two {صورتان} few {# صور} other {# صورة}}',
+    '{count, plural, one {صورة واحدة} two {صورتان} few {# صور} many {# صورة} other {# صورة}}',
   'overview.positions': 'المواضع ({count})',
   'overview.problem.damaged':
     'آخر حفظ لهذا المشروع تالف. قد تكون النسخة السابقة سليمة، ولا ينقصها إلا التغيير الأخير.',
@@ -509,7 +508,7 @@ export const ar: Catalogue = {
     'لم تتغير ملفات المشروع. إن كانت الذاكرة ممتلئة فأفرغ بعض المساحة وحاول مجددًا.',
   'overview.restore.failed.title': 'تعذّر فتح نسخة سابقة',
   'overview.site': 'خط الإنترنت',
-  'overview.site.none': 'لم يُقَس بعد. استخدم «قياس خط الموقع» بالقرب من الموجّه.',
+  'overview.site.none': 'لم يُقَس بعد. استخدم «قياس الموقع» بالقرب من الموجّه.',
   'overview.title': 'المشروع',
   'overview.upload': 'سرعة الرفع اللازمة',
   'overview.upload.cloud':
@@ -540,7 +539,7 @@ export const ar: Catalogue = {
   'photos.full.title': 'لا مكان لمزيد من الصور',
   'photos.label': 'ملصق',
   'photos.labelHint':
-    'قد يُظهر ملصق الجهاز كلمة مرور. افتح مثل هذه الصورة وميّزها كي لا تظهر في التقارير.',
+    'قد يُظهر ملصق الجهاز كلمة مرور. افتح مثل هذه الصورة وضع عليها علامة كي لا تظهر في التقارير.',
   'photos.library.add': 'إضافة الصور ({count})',
   'photos.library.adding': 'جارٍ إضافة الصورة {number} من {total}…',
   'photos.library.denied':
@@ -557,7 +556,7 @@ export const ar: Catalogue = {
   'photos.pick': 'من المعرض',
   'photos.take': 'التقاط صورة',
   'photos.viewer.delete': 'حذف الصورة',
-  'photos.viewer.deleteQuestion': 'حذف هذه الصورة؟',
+  'photos.viewer.deleteQuestion': 'هل تريد حذف هذه الصورة؟',
   'photos.viewer.export': 'حفظ في معرض الهاتف',
   'photos.viewer.exportFailed':
     'تعذّر حفظ النسخة. إن كانت الذاكرة ممتلئة فأفرغ بعض المساحة وحاول مجددًا.',
@@ -575,7 +574,7 @@ export const ar: Catalogue = {
   'point.camera': 'الكاميرا',
   'point.coordinates': 'خط العرض، خط الطول',
   'point.coordinates.wrong':
-    'أدخل خط العرض (حتى 90 درجة) ثم خط الطول (حتى 180 درجة)، مثل {example}.',
+    'أدخل خط العرض (حتى 90 درجة) ثم خط الطول (حتى 180 درجة)، بإشارة سالبة للجنوب والغرب، مثل {example}.',
   'point.full.text':
     'يتسع المشروع لـ {most, number} موضعًا كحد أقصى. تابع في مشروع ثانٍ.',
   'point.full.title': 'لا مكان لمزيد من المواضع',
@@ -584,7 +583,7 @@ export const ar: Catalogue = {
   'point.locate.denied':
     'لا يملك التطبيق إذن الموقع الجغرافي. اكتب الإحداثيات أو الصقها، أو اسمح به في إعدادات الهاتف.',
   'point.locate.failed':
-    'لا توجد إشارة GPS. تأكد من تفعيل الموقع وحاول في مكان مكشوف، أو اكتب الإحداثيات أو الصقها.',
+    'لا توجد إشارة GPS. تأكد من تفعيل خدمة الموقع الجغرافي وحاول في مكان مكشوف، أو اكتب الإحداثيات أو الصقها.',
   'point.location': 'الإحداثيات',
   'point.measure': 'قياس الاتصال',
   'point.name': 'الاسم',
@@ -602,7 +601,7 @@ export const ar: Catalogue = {
   'ports.common': 'الشائعة',
   'ports.failed': 'لم تُفحص المنافذ',
   'ports.host': 'المضيف',
-  'ports.host.hint': 'اسم مضيف أو عنوان IP أو رابط ملصق.',
+  'ports.host.hint': 'اسم مضيف أو عنوان IP أو رابط منسوخ.',
   'ports.host.wrong':
     'أدخل اسم مضيف بأحرف لاتينية أو عنوان IPv4، مثل {example}.',
   'ports.legend': 'مغلق: رفض المضيف الاتصال. محجوب: لم يردّ خلال 3 ثوانٍ.',
@@ -646,11 +645,11 @@ export const ar: Catalogue = {
   'positionHandover.next': 'التالي',
   'positionHandover.open': 'لم يُربط أي جهاز بعد.',
   'positionHandover.photos': 'صور بعد التركيب',
-  'positionHandover.planned': 'الطراز المخطط له',
+  'positionHandover.planned': 'الطراز المخطط',
   'positionHandover.reason': 'السبب',
   'positionHandover.replace': 'استبدال',
   'positionHandover.replace.intro':
-    'يبقى الجهاز القديم في المحضر مع تاريخ اليوم والسبب، وتُمسح فحوصه. بعد ذلك اربط الجهاز الجديد وجدّد صور الجهاز القديم.',
+    'يبقى الجهاز القديم في المحضر مع تاريخ اليوم والسبب، وتُمسح فحوصه. بعد ذلك اربط الجهاز الجديد وأعد التقاط الصور التي يظهر فيها القديم.',
   'positionHandover.replace.title': 'استبدال الجهاز',
   'positionHandover.replaced': 'الأجهزة المستبدلة',
   'positionHandover.replaced.delete': 'هل تريد حذف هذا البند من المحضر؟',
@@ -673,7 +672,7 @@ export const ar: Catalogue = {
   'reports.fault.other':
     'تعذّر إنشاء ملف PDF. أفرغ بعض المساحة على الهاتف وحاول مجددًا.',
   'reports.fault.otherLayout':
-    'أعدّ هذا المحضرَ إصدارٌ أقدم من التطبيق، فلا يمكن تصديره إلا كما هو.',
+    'أعدّ هذا المستندَ إصدارٌ أقدم من التطبيق، فلا يمكن تصديره إلا كما هو.',
   'reports.fault.overLimit':
     'يتجاوز هذا المشروع حد المواضع أو الصور أو طول الملاحظة.',
   'reports.fault.photo':
@@ -682,10 +681,10 @@ export const ar: Catalogue = {
   'reports.gap.company': 'لم يُدخل اسم شركتك، لذا لا ترويسة للمستند.',
   'reports.gap.company.fix': 'إدخال بيانات الشركة',
   'reports.gap.open':
-    '{count, plural, one {موضع واحد بلا جهاز حتى الآن.} two {موضعان بلا جهاز حتى الآن.} few {# مواضع بلا جهاز حتى الآن.} other {# موضعًا بلا جهاز حتى الآن.}}',
-  'reports.gap.outcome': 'لم تُختر نتيجة في التسليم.',
+    '{count, plural, one {موضع واحد بلا جهاز حتى الآن.} two {موضعان بلا جهاز حتى الآن.} few {# مواضع بلا جهاز حتى الآن.} many {# موضعًا بلا جهاز حتى الآن.} other {# موضع بلا جهاز حتى الآن.}}',
+  'reports.gap.outcome': 'لم تُحدَّد نتيجة في «التسليم».',
   'reports.issued.earlier':
-    'الإصدارات السابقة في «التقارير»: {count}. ما لم يُشارَك منها قط: {unshared}.',
+    'النسخ السابقة في «التقارير»: {count}. ما لم يُشارَك منها قط: {unshared}.',
   'reports.issued.header': 'المستندات الصادرة',
   'reports.issued.neverShared': 'لم يُشارك قط',
   'reports.issued.replaced': 'مستبدَل',
@@ -725,7 +724,7 @@ export const ar: Catalogue = {
   'scanner.advice.otherSubnet':
     'يقع خارج الشبكة الفرعية للهاتف، وغالبًا على عنوان المصنع. أعطِ الهاتف عنوانًا ثابتًا في شبكة الجهاز الفرعية ثم غيّر عنوان الجهاز.',
   'scanner.advice.probableDuplicate':
-    'يبدو أن جهازين يستجيبان من هذا العنوان، لكن لم يذكر كلاهما عنوان MAC. افصل أحدهما وأعد الفحص للتأكد.',
+    'يبدو أن جهازين يستجيبان من هذا العنوان، لكن أحدهما على الأقل لم يذكر عنوان MAC. افصل أحدهما وأعد الفحص للتأكد.',
   'scanner.again': 'إعادة الفحص',
   'scanner.changes.added': 'جديد',
   'scanner.changes.gone': 'اختفى منذ الفحص السابق',
@@ -733,21 +732,21 @@ export const ar: Catalogue = {
   'scanner.changes.summary':
     'منذ الفحص السابق: الجديد {added, number}، المنتقل {moved, number}، المختفي {gone, number}',
   'scanner.count.all':
-    '{count, plural, one {جهاز واحد} two {جهازان} few {# أجهزة} other {# جهاز}}',
+    '{count, plural, zero {لا أجهزة} one {جهاز واحد} two {جهازان} few {# أجهزة} many {# جهازًا} other {# جهاز}}',
   'scanner.count.camera':
-    '{count, plural, one {كاميرا واحدة} two {كاميرتان} few {# كاميرات} other {# كاميرا}}',
+    '{count, plural, one {كاميرا واحدة} two {كاميرتان} few {# كاميرات} many {# كاميرا} other {# كاميرا}}',
   'scanner.count.other': '{count, number} من نوع آخر',
   'scanner.count.recorder':
-    '{count, plural, one {جهاز تسجيل واحد} two {جهازا تسجيل} few {# أجهزة تسجيل} other {# جهاز تسجيل}}',
+    '{count, plural, one {جهاز تسجيل واحد} two {جهازا تسجيل} few {# أجهزة تسجيل} many {# جهاز تسجيل} other {# جهاز تسجيل}}',
   'scanner.count.unknown': '{count, number} من نوع غير معروف',
-  'scanner.csv.failed': 'تعذّرت مشاركة القائمة. أخلِ بعض المساحة وحاول مجددًا.',
+  'scanner.csv.failed': 'تعذّرت مشاركة القائمة. أفرغ بعض المساحة وحاول مجددًا.',
   'scanner.csv.share': 'مشاركة CSV',
   'scanner.duplicates.certain': 'أجهزة تتشارك عنوان IP: {addresses}',
   'scanner.duplicates.probable': 'يُرجَّح أن أجهزة تتشارك عنوان IP: {addresses}',
   'scanner.empty.hindered': 'أمور أخرى للتحقق منها',
   'scanner.empty.title': 'لم يستجب أي جهاز',
   'scanner.end.backgrounded':
-    'انتهى الفحص عند مغادرة التطبيق للشاشة، فقد تنقص بعض الأجهزة.',
+    'انتهى الفحص عند انتقال التطبيق إلى الخلفية، فقد تنقص بعض الأجهزة.',
   'scanner.end.denied':
     'لا يسمح الهاتف لهذا التطبيق باستخدام الشبكة المحلية. اسمح بذلك في إعدادات الهاتف.',
   'scanner.end.failed':
@@ -790,15 +789,15 @@ export const ar: Catalogue = {
   'scanner.notice.deviceLimit':
     'تتوقف القائمة عند {max, number} جهازًا. افحص بروتوكولًا واحدًا كل مرة لرؤية غيرها.',
   'scanner.notice.multicastRefused':
-    'رفض الهاتف البث المتعدد، فسُئلت العناوين واحدًا تلو الآخر. لن تظهر أجهزة الشبكات الفرعية الأخرى ما لم تُدخلها في «عناوين إضافية».',
+    'رفض الهاتف البث المتعدد، ففُحصت العناوين واحدًا تلو الآخر. لن تظهر أجهزة الشبكات الفرعية الأخرى ما لم تُدخل عناوينها في «عناوين إضافية».',
   'scanner.notice.partlySwept':
-    'هذه الشبكة كبيرة، فسُئل النطاق {range} فقط عنوانًا بعنوان. إن نقص جهاز فأدخله في «عناوين إضافية».',
+    'هذه الشبكة كبيرة، ففُحص النطاق {range} فقط عنوانًا بعنوان. إن نقص جهاز فأدخل عنوانه في «عناوين إضافية».',
   'scanner.notice.portBusy':
     'يشغل تطبيق آخر منفذ {protocol}، فقد تنقص أجهزة الشبكات الفرعية الأخرى. أغلق تطبيقات الكاميرات الأخرى.',
   'scanner.notice.protocolFailed':
     'تعذّر تشغيل {protocol}، فقد تنقص أجهزته. أغلق تطبيقات الكاميرات الأخرى وأوقف أي VPN.',
   'scanner.notice.sweepUnfinished':
-    'سُئل {swept, number} فقط من أصل {total, number} من العناوين خلال المدة. اختر مدة فحص أطول.',
+    'فُحص {swept, number} فقط من أصل {total, number} من العناوين خلال المدة. اختر مدة فحص أطول.',
   'scanner.options.lastProtocol': 'يبقى بروتوكول واحد على الأقل مفعّلًا.',
   'scanner.options.longer': 'إطالة مدة الفحص',
   'scanner.options.protocol': 'الفحص عبر {protocol}',
@@ -866,7 +865,7 @@ export const ar: Catalogue = {
   'settings.logins.confirm':
     'ستُطلب منك كل واحدة من جديد. تبقى كلمات مرور الأجهزة كما هي.',
   'settings.logins.count':
-    '{count, plural, =0 {لا توجد كلمات مرور محفوظة.} one {كلمة مرور واحدة محفوظة في سلسلة مفاتيح الهاتف.} two {كلمتا مرور محفوظتان في سلسلة مفاتيح الهاتف.} few {# كلمات مرور محفوظة في سلسلة مفاتيح الهاتف.} other {# كلمة مرور محفوظة في سلسلة مفاتيح الهاتف.}}',
+    '{count, plural, =0 {لا توجد كلمات مرور محفوظة.} one {كلمة مرور واحدة محفوظة في سلسلة مفاتيح الهاتف.} two {كلمتا مرور محفوظتان في سلسلة مفاتيح الهاتف.} few {# كلمات مرور محفوظة في سلسلة مفاتيح الهاتف.} many {# كلمة مرور محفوظة في سلسلة مفاتيح الهاتف.} other {# كلمة مرور محفوظة في سلسلة مفاتيح الهاتف.}}',
   'settings.logins.forget': 'نسيان كل كلمات المرور',
   'settings.logins.header': 'كلمات مرور الأجهزة',
   'settings.logins.unreadable': 'تعذّرت قراءة سلسلة المفاتيح.',
@@ -904,7 +903,7 @@ export const ar: Catalogue = {
   'signIn.failure.otherDevice':
     'يستجيب الآن جهاز مختلف على هذا العنوان، لذا لم يُحفظ شيء. أعد الفحص.',
   'signIn.failure.refused':
-    'رفض الجهاز بيانات الدخول هذه. غيّرها قبل المحاولة مجددًا: بضع محاولات خاطئة تقفل الكاميرا حتى 30 دقيقة. لدى Hikvision مستخدمون منفصلون لـ ONVIF.',
+    'رفض الجهاز بيانات الدخول هذه. صحّحها قبل المحاولة مجددًا: بضع محاولات خاطئة تقفل الكاميرا مدة تصل إلى 30 دقيقة. لدى Hikvision مستخدمون منفصلون لـ ONVIF.',
   'signIn.intro':
     'أدخل بيانات دخول ONVIF للجهاز {ip}. تُجرَّب مرة واحدة، ولا تُحفظ على هذا الهاتف إلا إذا نجحت.',
   'signIn.notSaved.text':
@@ -915,7 +914,7 @@ export const ar: Catalogue = {
   'signIn.submit': 'دخول',
   'signIn.title': 'قراءة التفاصيل',
   'signIn.username': 'اسم المستخدم',
-  'signIn.waiting': 'جارٍ سؤال الجهاز',
+  'signIn.waiting': 'جارٍ الاستعلام من الجهاز',
   'signature.clear': 'البدء من جديد',
   'signature.method': 'التوقيع',
   'signature.method.absent': 'غائب',
@@ -1019,9 +1018,9 @@ export const ar: Catalogue = {
   'unit.network.seenElsewhere': 'ظهر بعنوان آخر',
   'unit.network.unconfirmed': 'تعذّر التأكد',
   'unit.picker.again': 'إعادة الفحص',
-  'unit.picker.empty': 'لم يردّ أي جهاز',
+  'unit.picker.empty': 'لم يستجب أي جهاز',
   'unit.picker.empty.text':
-    'الكاميرات الموصولة بمنافذ جهاز التسجيل لا تردّ على الفحص. امسح ملصقاتها أو اكتب أرقامها التسلسلية.',
+    'الكاميرات الموصولة بمنافذ جهاز التسجيل لا تستجيب للفحص. امسح ملصقاتها أو اكتب أرقامها التسلسلية.',
   'unit.picker.linked': 'مربوط: {place}',
   'unit.picker.noMatch': 'لا يوجد جهاز مطابق',
   'unit.picker.search': 'ابحث بعنوان IP أو الطراز أو الرقم أو MAC',
@@ -1030,14 +1029,14 @@ export const ar: Catalogue = {
   'unit.scanLabel': 'مسح الملصق',
   'unit.serial': 'الرقم التسلسلي',
   'unit.silence':
-    '«تعذّر التأكد» لا تعني وجود عطل. الكاميرا الموصولة خلف جهاز التسجيل أو على شبكة أخرى لا تردّ على الفحص.',
-  'unit.warning.addressTaken': 'عنوان IP هذا مستخدم من قبل: {place}.',
+    'عبارة «تعذّر التأكد» لا تعني وجود عطل، فالكاميرا الموصولة خلف جهاز التسجيل أو بشبكة أخرى لا تستجيب للفحص.',
+  'unit.warning.addressTaken': 'عنوان IP هذا مستخدم بالفعل: {place}.',
   'unit.warning.alreadyLinked':
-    'هذا الرقم التسلسلي أو عنوان MAC مربوط من قبل: {place}.',
+    'هذا الرقم التسلسلي أو عنوان MAC مربوط بالفعل: {place}.',
   'unit.warning.duplicateIp': 'يحمل جهاز آخر على الشبكة عنوان IP هذا.',
   'unit.warning.nameless':
-    'لم يُعطِ الجهاز رقمًا تسلسليًا ولا عنوان MAC، فلا يمكن التأكد منه لاحقًا. امسح ملصقه أو سجّل الدخول إليه من تبويب الفحص.',
-  'unit.warning.otherModel': 'الطراز المخطط له هو {planned}.',
+    'لم يُعطِ الجهاز رقمًا تسلسليًا ولا عنوان MAC، فلا يمكن التأكد منه لاحقًا. امسح ملصقه أو سجّل الدخول إليه من تبويب «الفحص».',
+  'unit.warning.otherModel': 'الطراز المخطط هو {planned}.',
   'unit.warning.probableDuplicateIp':
     'يُرجَّح أن جهازًا آخر على الشبكة يحمل عنوان IP هذا.',
   'unit.warning.takenOut': 'سبق استبدال هذه الوحدة في هذا المشروع.',
@@ -1048,7 +1047,7 @@ export const ar: Catalogue = {
   'warranty.serial': 'الرقم التسلسلي',
   'warranty.serial.hint': 'لا يُرسَل إلا الرقم التسلسلي.',
   'warranty.setAddress': 'تحديد عنوان الخدمة',
-  'warranty.status.active': 'الضمان ساري',
+  'warranty.status.active': 'الضمان سارٍ',
   'warranty.status.expired': 'انتهى الضمان',
   'warranty.status.void': 'الضمان ملغى',
   'warranty.text.noService': 'لم يُجرَ أي استعلام. اطلب عنوان الخدمة من الموزّع.',

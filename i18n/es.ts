@@ -75,7 +75,7 @@ export const es: Catalogue = {
   'changeNetwork.kept': 'Sin cambios',
   'changeNetwork.leavesSubnet':
     'La nueva dirección queda fuera de la subred del teléfono ({subnet}). Puede que el teléfono ya no llegue al dispositivo ni pueda deshacerlo.',
-  'changeNetwork.login': 'Acceso al dispositivo',
+  'changeNetwork.login': 'Credenciales del dispositivo',
   'changeNetwork.lookAgain': 'Buscar de nuevo',
   'changeNetwork.now': 'Ahora',
   'changeNetwork.off': 'Desactivado',
@@ -86,7 +86,7 @@ export const es: Catalogue = {
   'changeNetwork.password.hint':
     'Se envía una vez, tras confirmar. Las contraseñas erróneas pueden bloquear el dispositivo 30 minutos.',
   'changeNetwork.password.refused':
-    'El dispositivo rechazó estos datos. Escríbalos de nuevo antes de otro intento.',
+    'El dispositivo rechazó estas credenciales. Escríbalas de nuevo antes de otro intento.',
   'changeNetwork.port.hint': 'Déjelo vacío para conservar el del dispositivo.',
   'changeNetwork.problem.broadcast':
     'Es la dirección de difusión de la subred.',
@@ -128,7 +128,7 @@ export const es: Catalogue = {
   'changeNetwork.stop.notActivated': 'El dispositivo no está activado',
   'changeNetwork.stop.notOnWifi': 'Sin Wi-Fi',
   'changeNetwork.stop.otherDevice': 'Respondió otro dispositivo',
-  'changeNetwork.stop.otherMake': 'Esta marca no se puede cambiar aquí',
+  'changeNetwork.stop.otherMake': 'Esta marca no se configura aquí',
   'changeNetwork.stop.outOfReach': 'El dispositivo está fuera de alcance',
   'changeNetwork.stop.portClosed': 'DVRIP no está disponible',
   'changeNetwork.stop.portInUse': 'El puerto está en uso',
@@ -138,22 +138,22 @@ export const es: Catalogue = {
   'changeNetwork.stop.unsupported': 'Este firmware no es compatible',
   'changeNetwork.stop.wrongPassword': 'Usuario o contraseña incorrectos',
   'changeNetwork.stopText.busy':
-    'Cierre otros programas que usen este acceso y vuelva a intentarlo.',
+    'Cierre otros programas que usen esta cuenta y vuelva a intentarlo.',
   'changeNetwork.stopText.ignored':
     'No se envió nada después de ese ajuste. Pruebe otro valor o use su interfaz web.',
   'changeNetwork.stopText.locked':
     'Hubo demasiadas contraseñas erróneas. Espere 30 minutos: cada intento puede alargar el bloqueo.',
   'changeNetwork.stopText.loginRefused':
-    'El dispositivo no dio un motivo conocido. Pruebe el acceso en su interfaz web.',
-  'changeNetwork.stopText.noPermission': 'Use el acceso de un administrador.',
+    'El dispositivo no dio un motivo conocido. Pruebe las credenciales en su interfaz web.',
+  'changeNetwork.stopText.noPermission': 'Use una cuenta de administrador.',
   'changeNetwork.stopText.notActivated':
     'Aún no tiene contraseña. Póngale una en su interfaz web y vuelva a escanear.',
   'changeNetwork.stopText.notOnWifi':
-    'Conéctese a la misma Wi-Fi que los equipos.',
+    'Conéctese al mismo Wi-Fi que los equipos.',
   'changeNetwork.stopText.otherDevice':
-    'El equipo en {ip} tiene la MAC {detail}, que no es la del que eligió. Desconéctelo o vuelva a escanear.',
+    'El equipo en {ip} tiene la MAC {detail} y no es el que usted eligió. Desconéctelo o vuelva a escanear.',
   'changeNetwork.stopText.otherMake':
-    'Los dispositivos encontrados por SADP no hablan DVRIP. Cambie la dirección en su interfaz web.',
+    'Los dispositivos encontrados por SADP no admiten DVRIP. Cambie la dirección en su interfaz web.',
   'changeNetwork.stopText.outOfReach':
     'El teléfono no puede conectar con {ip}. Si está en otra subred, dé al teléfono una dirección fija de esa subred en sus ajustes de Wi-Fi y vuelva a escanear.',
   'changeNetwork.stopText.portClosed':
@@ -186,8 +186,8 @@ export const es: Catalogue = {
   'changeNetwork.verdictText.restartNeeded':
     'Algunos ajustes solo se aplican tras reiniciar. Apague y encienda el dispositivo y vuelva a escanear.',
   'changeNetwork.verdictText.unconfirmed':
-    'El dispositivo no ha mostrado los nuevos ajustes. Puede estar reiniciándose o en una subred que el teléfono no oye. Dé por ocupadas la dirección antigua y la nueva.',
-  'changeNetwork.wanted': 'Pedido',
+    'El dispositivo no ha mostrado los nuevos ajustes. Puede estar reiniciándose o en una subred a la que el teléfono no llega. Dé por ocupadas la dirección antigua y la nueva.',
+  'changeNetwork.wanted': 'Deseado',
   'common.cancel': 'Cancelar',
   'common.delete': 'Eliminar',
   'common.edit': 'Editar',
@@ -261,7 +261,7 @@ export const es: Catalogue = {
   'handover.check.noneSeen.keep': 'Conservar los anteriores',
   'handover.check.noneSeen.record': 'Registrarlo',
   'handover.check.noneSeen.text':
-    'La última vez se vieron algunos. ¿Está el teléfono en la Wi-Fi del sitio? Registrar esto sustituye los resultados anteriores.',
+    'La última vez se vieron algunos. ¿Está el teléfono en el Wi-Fi del sitio? Registrar esto sustituye los resultados anteriores.',
   'handover.check.noneSeen.title': 'No respondió ningún dispositivo vinculado',
   'handover.check.notRecorded':
     'El escaneo no se completó, así que no se registró nada.',
@@ -283,7 +283,7 @@ export const es: Catalogue = {
   'handover.title': 'Entrega',
   'handover.type': 'Escribir',
   'houseClip.left': 'Su recompensa llega en {seconds} s',
-  'houseClip.slide.file-protect': 'Salga de la obra con el acta firmada.',
+  'houseClip.slide.file-protect': 'Salga del sitio con el acta firmada.',
   'houseClip.slide.qrcode':
     'Escanee cada etiqueta y aparece el punto siguiente.',
   'houseClip.slide.wifi':
@@ -294,7 +294,8 @@ export const es: Catalogue = {
   'issuedRecord.exporting': 'Preparando la copia',
   'issuedRecord.remove': 'Quitarla',
   'issuedRecord.shared': 'Última exportación: {time}.',
-  'issuedRecord.useCredit': 'Sin marca de agua (quedan {count})',
+  'issuedRecord.useCredit':
+    'Sin marca de agua ({count, plural, one {queda #} other {quedan #}})',
   'issuedRecord.watermarked': 'Las copias llevan marca de agua.',
   'jobEditor.address': 'Dirección',
   'jobEditor.cameraModel': 'Modelo de cámara',
@@ -350,7 +351,7 @@ export const es: Catalogue = {
   'labels.aim':
     'Apunte la cámara al código QR o al código de barras del número de serie.',
   'labels.camera.denied':
-    'La aplicación no tiene permiso para usar la cámara. Escriba el número de serie o permita la cámara en los ajustes del teléfono.',
+    'La aplicación no tiene permiso para usar la cámara. Escriba el número de serie o conceda el permiso en los ajustes del teléfono.',
   'labels.camera.unavailable':
     'La cámara no está disponible. Escriba el número de serie.',
   'labels.doubt.checkDigit':
@@ -395,7 +396,7 @@ export const es: Catalogue = {
   'line.form.title': 'Línea',
   'line.form.upMbps': 'Subida (Mbps)',
   'line.intro':
-    'Sitúese cerca del router, en la Wi-Fi del sitio. La prueba ocupa la línea unos 25 segundos.',
+    'Sitúese cerca del router, en el Wi-Fi del sitio. La prueba ocupa la línea unos 25 segundos.',
   'line.isp': 'Proveedor',
   'line.last': 'Última medición',
   'line.noServer':
@@ -418,7 +419,7 @@ export const es: Catalogue = {
   'link.finding': 'Buscando el router…',
   'link.hold': 'Mantenga el teléfono quieto donde irá la cámara.',
   'link.iosNotice':
-    'El iPhone y el iPad no muestran a las apps la señal Wi-Fi, el canal, la velocidad de enlace ni las redes cercanas. La puntuación se basa en latencia, jitter y pérdida, por lo que es un intervalo. La puntuación completa requiere Android.',
+    'El iPhone y el iPad no muestran a las aplicaciones la señal Wi-Fi, el canal, la velocidad de enlace ni las redes cercanas. La puntuación se basa en latencia, jitter y pérdida, por lo que es un intervalo. La puntuación completa requiere Android.',
   'link.item.channel': 'canal',
   'link.item.linkRate': 'velocidad de enlace',
   'link.item.signal': 'señal',
@@ -433,7 +434,7 @@ export const es: Catalogue = {
   'link.signal': 'Señal',
   'link.stopped': 'Detenido. No se guardó nada.',
   'link.title': 'Medición del enlace',
-  'link.verdict.cabled': 'Por cable',
+  'link.verdict.cabled': 'Cableado',
   'link.verdict.fair': 'Regular',
   'link.verdict.good': 'Buena',
   'link.verdict.noAnswer': 'El router no respondió',
@@ -458,24 +459,24 @@ export const es: Catalogue = {
   'measuring.at': 'Fecha y hora',
   'measuring.done': 'Listo',
   'measuring.fault.backgrounded':
-    'La app salió de la pantalla, lo que altera los tiempos. Manténgala abierta e inténtelo de nuevo.',
+    'La aplicación pasó a segundo plano, lo que altera los tiempos. Manténgala abierta e inténtelo de nuevo.',
   'measuring.fault.denied':
-    'El teléfono no deja que la app acceda a esta red. Permita el acceso a la red local en sus ajustes y desactive cualquier VPN.',
+    'El teléfono no deja que la aplicación acceda a esta red. Permita el acceso a la red local en sus ajustes y desactive cualquier VPN.',
   'measuring.fault.failed':
-    'La conexión falló. Revise la dirección y si esta Wi-Fi tiene página de acceso, e inténtelo de nuevo.',
+    'La conexión falló. Revise la dirección y si este Wi-Fi tiene página de acceso, e inténtelo de nuevo.',
   'measuring.fault.needsHttps':
     'Este teléfono no permite HTTP sin cifrar con ese servidor. Use su dirección https.',
   'measuring.fault.networkChanged':
     'El teléfono perdió la red o cambió de red durante la prueba. Inténtelo de nuevo.',
   'measuring.fault.noGateway':
-    'Esta Wi-Fi no dio al teléfono la dirección de un router. Revise su DHCP o los ajustes IP del teléfono.',
+    'Este Wi-Fi no dio al teléfono la dirección de un router. Revise su DHCP o los ajustes IP del teléfono.',
   'measuring.fault.noPublicAddress':
     'El router indica que no tiene dirección pública. Está sin conexión, o detrás de otro router o de la dirección compartida del proveedor, donde no basta con redirigir puertos en él.',
   'measuring.fault.noServer': 'No hay servidor de prueba de velocidad',
   'measuring.fault.notOnWifi':
-    'Conéctese a la Wi-Fi del sitio e inténtelo de nuevo.',
+    'Conéctese al Wi-Fi del sitio e inténtelo de nuevo.',
   'measuring.fault.notSpeedTest':
-    'Respondió algo que no es un servidor de prueba de velocidad. Si esta Wi-Fi tiene página de acceso, inicie sesión primero. Si no, revise la dirección del servidor.',
+    'Respondió algo que no es un servidor de prueba de velocidad. Si este Wi-Fi tiene página de acceso, inicie sesión primero. Si no, revise la dirección del servidor.',
   'measuring.fault.offline':
     'El teléfono no tiene conexión. Conéctelo e inténtelo de nuevo.',
   'measuring.fault.refused':
@@ -629,12 +630,12 @@ export const es: Catalogue = {
   'ports.legend':
     'Cerrado: el host rechazó la conexión. Bloqueado: no respondió en 3 segundos.',
   'ports.maybeOwnAddress':
-    'Si es la dirección del propio sitio, comprobarla desde dentro no prueba nada. Apague la Wi-Fi y repita la prueba.',
+    'Si es la dirección del propio sitio, comprobarla desde dentro no prueba nada. Apague el Wi-Fi y repita la prueba.',
   'ports.over.cellular': 'Comprobado desde este teléfono con datos móviles.',
   'ports.over.other': 'Comprobado desde este teléfono por cable o VPN.',
   'ports.over.wifi': 'Comprobado desde este teléfono por Wi-Fi.',
   'ports.ownAddress':
-    'Esta es la IP WAN del propio sitio. Desde dentro, el resultado no prueba nada sobre el acceso desde internet. Apague la Wi-Fi y repita la prueba.',
+    'Esta es la IP WAN del propio sitio. Desde dentro, el resultado no prueba nada sobre el acceso desde internet. Apague el Wi-Fi y repita la prueba.',
   'ports.port': 'Puerto',
   'ports.ports': 'Puertos',
   'ports.ports.backwards':
@@ -674,7 +675,7 @@ export const es: Catalogue = {
   'positionHandover.reason': 'Motivo',
   'positionHandover.replace': 'Sustituir',
   'positionHandover.replace.intro':
-    'El acta conserva el dispositivo anterior con la fecha de hoy y el motivo. Se borran sus comprobaciones. Después vincule el nuevo y renueve las fotos del anterior.',
+    'El acta conserva el dispositivo anterior con la fecha de hoy y el motivo. Se borran sus comprobaciones. Después vincule el nuevo y repita las fotos en las que salga el anterior.',
   'positionHandover.replace.title': 'Sustituir',
   'positionHandover.replaced': 'Dispositivos sustituidos',
   'positionHandover.replaced.delete': '¿Eliminar esta entrada del acta?',
@@ -685,7 +686,7 @@ export const es: Catalogue = {
   'reportPreview.confirm.paper':
     'Quien no haya firmado aquí tendrá una línea para firmar en papel.',
   'reportPreview.confirm.text':
-    'Recibe su identificador y su huella, y ya no puede cambiarse. Un cambio posterior crea una nueva revisión.',
+    'Recibe su número y su huella, y ya no puede cambiarse. Un cambio posterior crea una nueva revisión.',
   'reportPreview.confirm.title': '¿Emitir este documento?',
   'reportPreview.drawing': 'Componiendo las páginas',
   'reportPreview.issue': 'Emitir',
@@ -732,7 +733,7 @@ export const es: Catalogue = {
   'reports.signed.uncovered':
     'Las firmas se dieron para otro documento. Para seguir con este, bórrelas y pídalas de nuevo.',
   'reports.signer': 'Nombre del firmante',
-  'reports.signer.hint': 'Quién firma por el cliente.',
+  'reports.signer.hint': 'Persona que firma por el cliente.',
   'reports.size': 'Tamaño previsto: {size}',
   'reports.smallPhotos': 'Fotos más pequeñas',
   'reports.smallPhotos.hint':
@@ -754,7 +755,7 @@ export const es: Catalogue = {
   'scanner.advice.otherSubnet':
     'Está fuera de la subred del teléfono, a menudo en su dirección de fábrica. Dé al teléfono una dirección fija en la subred del dispositivo y cambie después la del dispositivo.',
   'scanner.advice.probableDuplicate':
-    'Parece que dos dispositivos responden desde esta dirección, pero no ambos dieron su MAC. Desconecte uno y escanee de nuevo para confirmarlo.',
+    'Parece que dos dispositivos responden desde esta dirección, pero al menos uno no dio su MAC. Desconecte uno y escanee de nuevo para confirmarlo.',
   'scanner.again': 'Escanear de nuevo',
   'scanner.changes.added': 'Nuevo',
   'scanner.changes.gone': 'Ausente desde el último escaneo',
@@ -777,9 +778,9 @@ export const es: Catalogue = {
   'scanner.empty.hindered': 'Qué más comprobar',
   'scanner.empty.title': 'Ningún dispositivo respondió',
   'scanner.end.backgrounded':
-    'El escaneo terminó al salir de la app; pueden faltar dispositivos.',
+    'El escaneo terminó al salir de la aplicación; pueden faltar dispositivos.',
   'scanner.end.denied':
-    'El teléfono no deja que esta app use la red local. Permítalo en los ajustes del teléfono.',
+    'El teléfono no deja que esta aplicación use la red local. Permítalo en los ajustes del teléfono.',
   'scanner.end.failed':
     'El escaneo no pudo usar la red. Desactive cualquier VPN y vuelva a conectarse al Wi-Fi.',
   'scanner.end.notOnWifi':
@@ -823,11 +824,11 @@ export const es: Catalogue = {
   'scanner.notice.multicastRefused':
     'El teléfono rechazó la multidifusión y se consultó cada dirección. Los dispositivos de otras subredes faltarán si no los indica en «Direcciones adicionales».',
   'scanner.notice.partlySwept':
-    'La red es grande y solo se consultó {range} dirección por dirección. Si falta un dispositivo, indíquelo en «Direcciones adicionales».',
+    'La red es grande y solo se consultó {range} dirección por dirección. Si falta un dispositivo, indique su dirección en «Direcciones adicionales».',
   'scanner.notice.portBusy':
-    'Otra app ocupa el puerto de {protocol}; pueden faltar dispositivos de otras subredes. Cierre otras apps de cámaras.',
+    'Otra aplicación ocupa el puerto de {protocol}; pueden faltar dispositivos de otras subredes. Cierre otras aplicaciones de cámaras.',
   'scanner.notice.protocolFailed':
-    '{protocol} no pudo ejecutarse; pueden faltar sus dispositivos. Cierre otras apps de cámaras y desactive cualquier VPN.',
+    '{protocol} no pudo ejecutarse; pueden faltar sus dispositivos. Cierre otras aplicaciones de cámaras y desactive cualquier VPN.',
   'scanner.notice.sweepUnfinished':
     'Solo dio tiempo a consultar {swept, number} de {total, number} direcciones. Elija un escaneo más largo.',
   'scanner.options.lastProtocol': 'Al menos un protocolo queda activado.',
@@ -838,7 +839,8 @@ export const es: Catalogue = {
   'scanner.options.short': 'Opciones',
   'scanner.options.shorter': 'Acortar el escaneo',
   'scanner.options.window': 'Duración del escaneo',
-  'scanner.progress': 'Hallados: {count, number}, quedan {seconds, number} s',
+  'scanner.progress':
+    'Hallados: {count, number}, {seconds, plural, one {queda # s} other {quedan # s}}',
   'scanner.range.hint':
     'Para cámaras en una VLAN enrutada: una dirección, {block} o {span}.',
   'scanner.range.label': 'Direcciones adicionales',
@@ -857,11 +859,11 @@ export const es: Catalogue = {
   'scanner.tip.guest':
     'El Wi-Fi de invitados no llega a los equipos. Conéctese a la red principal.',
   'scanner.tip.ios':
-    'Compruebe en los ajustes del teléfono que esta app tiene permiso de Red local.',
+    'Compruebe en los ajustes del teléfono que esta aplicación tiene permiso de Red local.',
   'scanner.tip.onvif':
     'Hikvision y otras marcas vienen con ONVIF desactivado. Deje SADP activado o active ONVIF en la cámara.',
   'scanner.tip.poe':
-    'Las cámaras en los puertos PoE del grabador quedan fuera de alcance. Conéctelas al switch.',
+    'Las cámaras en los puertos PoE del grabador quedan fuera de alcance. Conéctelas al conmutador.',
   'scanner.tip.power':
     'Revise la alimentación y los cables. Una cámara tarda cerca de un minuto en arrancar.',
   'scanner.tip.protocols': 'Active los tres protocolos.',
@@ -887,11 +889,11 @@ export const es: Catalogue = {
   'settings.ads.minutes': '{minutes} min',
   'settings.ads.timeLeft': 'Tiempo restante sin anuncios',
   'settings.ads.watch': 'Ver un vídeo',
-  'settings.company.title': 'Datos de la empresa',
+  'settings.company.title': 'Empresa',
   'settings.company.unset': 'Se imprimen en la cabecera de sus informes',
   'settings.data.header': 'Sus datos',
   'settings.data.kept':
-    'Los trabajos, las fotos, los datos de clientes y las contraseñas se quedan en este teléfono. No hay cuenta ni copia en un servidor, y no entran en las copias de seguridad. El PDF que comparta es la única copia: si pierde el teléfono o borra la aplicación, sus trabajos se pierden.',
+    'Los trabajos, las fotos, los datos de clientes y las contraseñas de los dispositivos se quedan en este teléfono. No hay cuenta ni copia en un servidor, y no entran en las copias de seguridad. El PDF que comparta es la única copia: si pierde el teléfono o borra la aplicación, sus trabajos se pierden.',
   'settings.data.network':
     'Internet solo se usa para la prueba de velocidad, la consulta de la IP WAN, la comprobación de puertos y la consulta de garantía, cuando usted las inicia.',
   'settings.display.header': 'Pantalla',
@@ -905,7 +907,7 @@ export const es: Catalogue = {
   'settings.logins.unreadable': 'No se pudo leer el llavero.',
   'settings.services.detail': 'Prueba de velocidad y consulta de garantía',
   'settings.services.intro':
-    'La aplicación no trae servidor propio. Solo contacta con estos cuando usted inicia una prueba o una consulta.',
+    'La aplicación no trae servidor propio. Solo contacta con estas direcciones cuando usted inicia una prueba o una consulta.',
   'settings.services.notAddress':
     'Introduzca una dirección web sin usuario ni parámetros, por ejemplo {example}.',
   'settings.services.speedTest': 'Servidor de la prueba de velocidad',
@@ -938,9 +940,9 @@ export const es: Catalogue = {
   'signIn.failure.otherDevice':
     'Ahora responde otro dispositivo en esta dirección, así que no se guardó nada. Escanee de nuevo.',
   'signIn.failure.refused':
-    'El dispositivo rechazó este acceso. Cámbielo antes de reintentar: unos pocos fallos bloquean una cámara hasta 30 minutos. Hikvision tiene usuarios ONVIF aparte.',
+    'El dispositivo rechazó estas credenciales. Corríjalas antes de reintentar: unos pocos fallos bloquean una cámara hasta 30 minutos. Hikvision tiene usuarios ONVIF aparte.',
   'signIn.intro':
-    'Escriba el acceso ONVIF de {ip}. Se prueba una vez y solo se guarda en este teléfono si funciona.',
+    'Escriba las credenciales ONVIF de {ip}. Se prueban una vez y solo se guardan en este teléfono si funcionan.',
   'signIn.notSaved.text':
     'Se leyeron los datos, pero el teléfono no guardó la contraseña. Se le pedirá la próxima vez.',
   'signIn.notSaved.title': 'Contraseña no guardada',
@@ -960,7 +962,7 @@ export const es: Catalogue = {
   'signature.pad': 'Firme aquí',
   'signature.pad.empty': 'Dibuje la firma en el recuadro o elija otra forma.',
   'signature.pad.hint':
-    'Firma el documento que acaba de leer. Cualquier cambio en él borra su firma.',
+    'Va a firmar el documento que acaba de leer. Cualquier cambio en él borra su firma.',
   'signature.pad.renamed':
     'Esta firma se hizo con otro nombre. Empiece de nuevo o restablezca el nombre.',
   'signature.party.customer': 'Cliente',
@@ -1011,7 +1013,7 @@ export const es: Catalogue = {
   'storage.suggested': 'Tasa de bits sugerida',
   'storage.title': 'Almacenamiento',
   'storage.typical':
-    'Las tasas sugeridas son valores típicos, no de un fabricante. Escriba la de la cámara para un resultado firme.',
+    'Las tasas sugeridas son valores típicos, no de un fabricante. Escriba la de la cámara para un resultado fiable.',
   'storage.worst': 'Movimiento continuo',
   'storageNotice.afresh': 'Empezar con ajustes nuevos',
   'storageNotice.afresh.text':
@@ -1029,13 +1031,13 @@ export const es: Catalogue = {
   'tools.detail.PortChecker':
     'Vea qué puertos de un sitio o dispositivo están abiertos',
   'tools.detail.StorageCalculator':
-    'El disco para unos días, o los días para un disco',
+    'El disco según los días, o los días según el disco',
   'tools.detail.WarrantyLookup':
     'Consulte un número de serie, escrito o escaneado',
   'tools.name.PortChecker': 'Comprobador de puertos',
-  'tools.name.StorageCalculator': 'Calculadora de almacenamiento',
+  'tools.name.StorageCalculator': 'Almacenamiento',
   'tools.name.WarrantyLookup': 'Garantía',
-  'tools.title': 'Herramientas',
+  'tools.title': 'Utilidades',
   'unit.firmware': 'Firmware',
   'unit.fromNetwork': 'De la red',
   'unit.ip': 'Dirección IP',
@@ -1074,7 +1076,7 @@ export const es: Catalogue = {
   'unit.warning.duplicateIp':
     'Otro dispositivo de la red tiene esta dirección IP.',
   'unit.warning.nameless':
-    'No dio número de serie ni MAC, así que no podrá confirmarse después. Escanee su etiqueta o inicie sesión en él desde la pestaña de escaneo.',
+    'No dio número de serie ni MAC, así que no podrá confirmarse después. Escanee su etiqueta o inicie sesión en él desde la pestaña Escáner.',
   'unit.warning.otherModel': 'El modelo previsto es {planned}.',
   'unit.warning.probableDuplicateIp':
     'Es probable que otro dispositivo de la red tenga esta dirección IP.',
@@ -1095,7 +1097,7 @@ export const es: Catalogue = {
   'warranty.text.notFound':
     'El servicio no tiene registro de {serial}. Compárelo con la etiqueta o pregunte al vendedor.',
   'warranty.text.notUnderstood':
-    'Puede que la dirección del servicio sea incorrecta o que esta Wi-Fi pida iniciar sesión.',
+    'Puede que la dirección del servicio sea incorrecta o que este Wi-Fi pida iniciar sesión.',
   'warranty.text.unavailable':
     'Compruebe la conexión a internet del teléfono y vuelva a intentarlo.',
   'warranty.title': 'Garantía',
@@ -1107,7 +1109,7 @@ export const es: Catalogue = {
     '{address} no se abrió. Puede que el dispositivo esté apagado, use otro puerto o exija HTTPS con un certificado en el que el teléfono no confía.',
   'web.loading': 'Abriendo {address}',
   'web.obstacle.duplicate':
-    'Otro dispositivo tiene esta dirección, así que la página puede ser la suya. Desconecte uno antes de iniciar sesión o cambiar algo.',
+    'Otro dispositivo tiene esta dirección, así que la página puede ser la del otro. Desconecte uno antes de iniciar sesión o cambiar algo.',
   'web.obstacle.noAddress':
     'El dispositivo aún no tiene dirección IP, así que no hay página que abrir. Revise el DHCP del router y vuelva a buscarlo.',
   'web.obstacle.outOfReach':

@@ -4,7 +4,7 @@ import type {Catalogue} from './en';
 export const ru: Catalogue = {
   'acceptance.against.defects': 'Открытых замечаний: {count, number}',
   'acceptance.against.failed': 'Не пройдено проверок: {count, number}',
-  'acceptance.against.open': 'Незакрытых точек: {count, number}',
+  'acceptance.against.open': 'Точек без устройства: {count, number}',
   'acceptance.against.title': 'Возможно, точнее «Принято с замечаниями»',
   'acceptance.check.clock': 'Дата и время верны',
   'acceptance.check.night': 'Ночная съёмка',
@@ -22,7 +22,7 @@ export const ru: Catalogue = {
   'acceptance.defect.delete': 'Удалить это замечание?',
   'acceptance.defect.description': 'Что не так',
   'acceptance.defect.due': 'Срок: {day}',
-  'acceptance.defect.dueDate': 'Устранить до',
+  'acceptance.defect.dueDate': 'Срок устранения',
   'acceptance.defect.general':
     'Относится ко всей системе. Замечание к одной камере добавляйте из её точки.',
   'acceptance.defect.position': 'Точка: {position}',
@@ -113,7 +113,7 @@ export const ru: Catalogue = {
   'changeNetwork.setting.mask': 'Маска подсети',
   'changeNetwork.setting.tcpPort': 'Порт TCP',
   'changeNetwork.sharedIp':
-    'Адрес {ip} есть и у другого устройства, и ответить может оно. Тогда ничего не изменится: отключите его и повторите.',
+    'Адрес {ip} есть и у другого устройства, и ответить может оно. Тогда ничего не изменится: отключите другое устройство и повторите.',
   'changeNetwork.staysOnSubnet': 'Новый адрес — в подсети телефона.',
   'changeNetwork.stillShared': 'По адресу {ip} отвечает и другое устройство.',
   'changeNetwork.stop': 'Стоп',
@@ -126,7 +126,7 @@ export const ru: Catalogue = {
   'changeNetwork.stop.notActivated': 'Устройство не активировано',
   'changeNetwork.stop.notOnWifi': 'Нет подключения к Wi-Fi',
   'changeNetwork.stop.otherDevice': 'Ответило другое устройство',
-  'changeNetwork.stop.otherMake': 'Эту марку здесь изменить нельзя',
+  'changeNetwork.stop.otherMake': 'Эта марка не поддерживается',
   'changeNetwork.stop.outOfReach': 'Устройство недоступно',
   'changeNetwork.stop.portClosed': 'DVRIP недоступен',
   'changeNetwork.stop.portInUse': 'Порт занят',
@@ -149,11 +149,11 @@ export const ru: Catalogue = {
   'changeNetwork.stopText.notOnWifi':
     'Подключитесь к той же сети Wi-Fi, что и оборудование.',
   'changeNetwork.stopText.otherDevice':
-    'У устройства по адресу {ip} MAC {detail} — это не то, которое вы выбрали. Отключите его или повторите поиск.',
+    'По адресу {ip} отвечает устройство с MAC {detail} — не то, которое вы выбрали. Отключите его или повторите поиск.',
   'changeNetwork.stopText.otherMake':
     'Устройства, найденные по SADP, не поддерживают DVRIP. Измените адрес в веб-интерфейсе устройства.',
   'changeNetwork.stopText.outOfReach':
-    'Телефон не может подключиться к {ip}. Если это другая подсеть, задайте телефону постоянный адрес в ней в настройках Wi-Fi и повторите поиск.',
+    'Телефон не может подключиться к {ip}. Если это другая подсеть, задайте телефону в настройках Wi-Fi статический адрес из неё и повторите поиск.',
   'changeNetwork.stopText.portClosed':
     'Порт TCP {detail} закрыт, поэтому пароль не отправлялся. Используйте веб-интерфейс устройства.',
   'changeNetwork.stopText.portInUse':
@@ -163,7 +163,7 @@ export const ru: Catalogue = {
   'changeNetwork.stopText.timeout':
     'Соединение закрылось или прошло 10 секунд. Проверьте питание и кабель устройства.',
   'changeNetwork.stopText.unidentified':
-    'Поиск не дал точного MAC. У устройства по адресу {ip} он {detail}. Сверьте его с этикеткой, прежде чем продолжить.',
+    'Поиск не дал точного MAC. По адресу {ip} отвечает устройство с MAC {detail}. Сверьте этот MAC с этикеткой, прежде чем продолжить.',
   'changeNetwork.stopText.unsupported':
     'Приложение не поняло ответ устройства. Используйте его веб-интерфейс.',
   'changeNetwork.stopText.wrongPassword':
@@ -201,7 +201,7 @@ export const ru: Catalogue = {
   'company.email': 'Эл. почта',
   'company.email.wrong': 'Введите адрес эл. почты, например {example}.',
   'company.intro':
-    'Они печатаются в шапке каждого отчёта, который вы выпустите.',
+    'Эти данные печатаются в шапке всех документов, которые вы выпустите с этого момента.',
   'company.logo': 'Логотип',
   'company.logo.choose': 'Выбрать логотип',
   'company.logo.remove': 'Убрать логотип',
@@ -263,7 +263,7 @@ export const ru: Catalogue = {
   'handover.check.notRecorded':
     'Поиск прошёл не полностью, поэтому ничего не записано.',
   'handover.check.start': 'Сверить с сетью',
-  'handover.check.stop': 'Остановить',
+  'handover.check.stop': 'Стоп',
   'handover.checked': 'Проверено: {done, number} из {total, number}',
   'handover.empty.text':
     'Вернитесь и добавьте точку для каждой камеры. Затем привяжите здесь установленные устройства.',
@@ -319,12 +319,12 @@ export const ru: Catalogue = {
   'jobs.delete.issued': 'Вместе с ним удалятся выпущенные документы:',
   'jobs.delete.onlyCopy': 'Не отправлялся: это единственная копия',
   'jobs.delete.text':
-    'Его точки, фото, измерения и отчёты будут удалены с этого телефона. Отменить это нельзя.',
+    'Его точки, фото, замеры и отчёты будут удалены с этого телефона. Отменить это нельзя.',
   'jobs.delete.title': 'Удалить «{customer}»?',
   'jobs.delete.unknown':
     'Объект не читается; в нём могут быть подписанные акты.',
   'jobs.empty.text':
-    'В объекте хранятся точки камер, измерения, сдача и отчёты.',
+    'В объекте собрано всё по одному адресу: точки камер, замеры, сдача и отчёты.',
   'jobs.empty.title': 'Создайте первый объект',
   'jobs.failed': 'Телефон не смог прочитать объекты. Ничего не изменено.',
   'jobs.loading': 'Чтение объектов…',
@@ -352,7 +352,7 @@ export const ru: Catalogue = {
   'labels.doubt.materialCode':
     'Девять цифр могут быть артикулом с коробки, общим для всех устройств модели. Сверьте с серийным номером на устройстве.',
   'labels.doubt.short':
-    'Для серийного номера это коротко. Убедитесь, что это не код подтверждения и не пароль.',
+    'Коротковато для серийного номера. Убедитесь, что это не код подтверждения и не пароль.',
   'labels.doubt.title': 'Это серийный номер?',
   'labels.refused.appLink':
     'Это ссылка на приложение или сайт. Используйте код с пометкой SN.',
@@ -375,15 +375,15 @@ export const ru: Catalogue = {
   'line.byHand': 'Введено вручную',
   'line.changeServer': 'Сменить сервер',
   'line.download': 'Загрузка',
-  'line.form.downMbps': 'Загрузка (Mbps)',
+  'line.form.downMbps': 'Загрузка (Мбит/с)',
   'line.form.intro':
     'В отчётах эти значения будут помечены как введённые вручную.',
-  'line.form.jitterMs': 'Джиттер (ms)',
-  'line.form.latencyMs': 'Задержка (ms)',
+  'line.form.jitterMs': 'Джиттер (мс)',
+  'line.form.latencyMs': 'Задержка (мс)',
   'line.form.lossPct': 'Потери пакетов (%)',
   'line.form.replaces': 'При сохранении замер от {at} будет заменён.',
   'line.form.title': 'Канал',
-  'line.form.upMbps': 'Отдача (Mbps)',
+  'line.form.upMbps': 'Отдача (Мбит/с)',
   'line.intro':
     'Встаньте рядом с роутером, в сети Wi-Fi объекта. Тест занимает канал примерно на 25 секунд.',
   'line.isp': 'Провайдер',
@@ -399,7 +399,7 @@ export const ru: Catalogue = {
   'line.stage.latency': 'Замер задержки…',
   'line.stage.upload': 'Замер отдачи…',
   'line.start': 'Начать тест',
-  'line.title': 'Замер интернета',
+  'line.title': 'Замер канала',
   'line.type': 'Ввести вручную',
   'line.upload': 'Отдача',
   'link.answered': 'Получено ответов',
@@ -415,9 +415,9 @@ export const ru: Catalogue = {
   'link.linkRate': 'Скорость связи',
   'link.missing': 'Не измерено: {items}',
   'link.noAnswer':
-    'Оценки нет. Либо здесь нет связи, либо роутер игнорирует запросы. Чтобы это выяснить, измерьте рядом с роутером.',
+    'Оценки нет. Либо здесь нет связи, либо роутер игнорирует пробы. Чтобы это выяснить, измерьте рядом с роутером.',
   'link.outOf': '{score} из 100',
-  'link.probing': 'Запрос {done} из {total}',
+  'link.probing': 'Проба {done} из {total}',
   'link.score': 'Оценка',
   'link.sent': 'Отправлено',
   'link.signal': 'Сигнал',
@@ -440,7 +440,7 @@ export const ru: Catalogue = {
   'linking.planned': 'По плану: {model}',
   'linking.question': 'Привязать к точке «{position}»?',
   'linking.remaining':
-    '{count, plural, one {Осталась # точка} few {Осталось # точки} other {Осталось # точек}}',
+    '{count, plural, one {Осталась # точка} few {Осталось # точки} many {Осталось # точек} other {Осталось # точки}}',
   'linking.skip': 'Пропустить',
   'linking.title': 'Привязка',
   'linking.undo': 'Отменить',
@@ -452,7 +452,7 @@ export const ru: Catalogue = {
   'measuring.fault.denied':
     'Телефон не пускает приложение в эту сеть. Разрешите в настройках доступ к локальной сети и отключите VPN.',
   'measuring.fault.failed':
-    'Сбой соединения. Проверьте адрес и нет ли у этой сети Wi-Fi страницы входа, затем повторите.',
+    'Сбой соединения. Проверьте адрес, убедитесь, что эта сеть Wi-Fi не требует входа, и повторите.',
   'measuring.fault.needsHttps':
     'Этот телефон не разрешает обычный HTTP к этому серверу. Укажите его адрес с https.',
   'measuring.fault.networkChanged':
@@ -461,10 +461,10 @@ export const ru: Catalogue = {
     'Эта сеть Wi-Fi не выдала телефону адрес роутера. Проверьте её DHCP или настройки IP телефона.',
   'measuring.fault.noPublicAddress':
     'Роутер сообщает, что у него нет публичного адреса. Он либо не в сети, либо стоит за другим роутером или общим адресом провайдера, и проброс портов только на нём не сработает.',
-  'measuring.fault.noServer': 'Сервер замера скорости не задан',
+  'measuring.fault.noServer': 'Сервер теста скорости не задан',
   'measuring.fault.notOnWifi': 'Подключитесь к Wi-Fi объекта и повторите.',
   'measuring.fault.notSpeedTest':
-    'Ответил не сервер замера скорости. Если у этой сети Wi-Fi есть страница входа, сначала войдите. Иначе проверьте адрес сервера.',
+    'Ответил не сервер теста скорости. Если у этой сети Wi-Fi есть страница входа, сначала войдите. Иначе проверьте адрес сервера.',
   'measuring.fault.offline': 'Телефон не в сети. Подключитесь и повторите.',
   'measuring.fault.refused':
     'Сервер отклонил запрос. Проверьте его адрес или повторите позже.',
@@ -495,17 +495,17 @@ export const ru: Catalogue = {
   'overview.delete.defects': 'Её замечания останутся в объекте, без точки.',
   'overview.delete.device': 'Привязка установленного устройства {device}',
   'overview.delete.photos': 'Фото: {count}',
-  'overview.delete.readings': 'Измерения связи: {count}',
+  'overview.delete.readings': 'Замеры связи: {count}',
   'overview.delete.replacements': 'Заменённые устройства: {count}',
   'overview.delete.text': 'Отменить это нельзя.',
   'overview.delete.title': 'Удалить «{name}»?',
   'overview.delete.with': 'Вместе с ней удалятся:',
   'overview.handover': 'Сдача',
-  'overview.measureSite': 'Измерить линию',
+  'overview.measureSite': 'Измерить канал',
   'overview.noPositions': 'Добавьте точку для каждого места, где будет камера.',
   'overview.opening': 'Открытие объекта…',
   'overview.photos':
-    '{count, plural, one {# фото} few {# фото} other {# фото}}',
+    '{count, plural, one {# фото} few {# фото} many {# фото} other {# фото}}',
   'overview.positions': 'Точки ({count})',
   'overview.problem.damaged':
     'Последнее сохранение объекта повреждено. Предыдущая копия может быть цела: в ней нет только последнего изменения.',
@@ -518,11 +518,11 @@ export const ru: Catalogue = {
   'overview.restore.failed.text':
     'Файлы объекта не изменены. Если память заполнена, освободите место и повторите.',
   'overview.restore.failed.title': 'Предыдущую копию открыть не удалось',
-  'overview.site': 'Интернет-линия',
+  'overview.site': 'Интернет-канал',
   'overview.site.none':
-    'Ещё не измерена. Нажмите «Измерить линию» рядом с роутером.',
+    'Ещё не измерен. Нажмите «Измерить канал» рядом с роутером.',
   'overview.title': 'Объект',
-  'overview.upload': 'Нужная отдача',
+  'overview.upload': 'Требуемая отдача',
   'overview.upload.cloud':
     'Запись в облако. Камер: {cameras}. Удалённых зрителей: {viewers}.',
   'overview.upload.fail': 'Не норма',
@@ -596,7 +596,7 @@ export const ru: Catalogue = {
     'У приложения нет доступа к геопозиции. Введите или вставьте координаты либо разрешите доступ в настройках телефона.',
   'point.locate.failed':
     'Нет сигнала GPS. Проверьте, включена ли геолокация, и повторите под открытым небом либо введите или вставьте координаты.',
-  'point.location': 'Местоположение',
+  'point.location': 'Координаты',
   'point.measure': 'Измерить связь',
   'point.name': 'Название',
   'point.next': 'Сохранить и далее',
@@ -663,7 +663,7 @@ export const ru: Catalogue = {
   'positionHandover.reason': 'Причина',
   'positionHandover.replace': 'Заменить',
   'positionHandover.replace.intro':
-    'Старое устройство останется в акте с сегодняшней датой и причиной. Его проверки будут сброшены. Затем привяжите новое устройство и обновите фотографии старого.',
+    'Старое устройство останется в акте с сегодняшней датой и причиной. Его проверки будут сброшены. Затем привяжите новое устройство и переснимите фото, на которых было старое.',
   'positionHandover.replace.title': 'Замена',
   'positionHandover.replaced': 'Заменённые устройства',
   'positionHandover.replaced.delete': 'Удалить эту запись из акта?',
@@ -699,8 +699,8 @@ export const ru: Catalogue = {
     'Название вашей организации не указано, поэтому у документа нет шапки.',
   'reports.gap.company.fix': 'Указать реквизиты',
   'reports.gap.open':
-    '{count, plural, one {У # точки ещё нет устройства.} few {У # точек ещё нет устройства.} other {У # точек ещё нет устройства.}}',
-  'reports.gap.outcome': 'В сдаче не выбран итог.',
+    '{count, plural, one {У # точки ещё нет устройства.} few {У # точек ещё нет устройства.} many {У # точек ещё нет устройства.} other {У # точки ещё нет устройства.}}',
+  'reports.gap.outcome': 'В разделе «Сдача» не выбран итог.',
   'reports.issued.earlier':
     'Прежние редакции в разделе «Отчёты»: {count}. Из них не отправлялись: {unshared}.',
   'reports.issued.header': 'Выпущенные документы',
@@ -720,7 +720,7 @@ export const ru: Catalogue = {
   'reports.signed.restore': 'Вернуть подписанные параметры',
   'reports.signed.uncovered':
     'Подписи поставлены под другим документом. Чтобы продолжить с этим, удалите их и соберите заново.',
-  'reports.signer': 'Имя подписанта',
+  'reports.signer': 'Ф. И. О. подписанта',
   'reports.signer.hint': 'Кто подписывает со стороны заказчика.',
   'reports.size': 'Ожидаемый размер: {size}',
   'reports.smallPhotos': 'Уменьшить фото',
@@ -743,7 +743,7 @@ export const ru: Catalogue = {
   'scanner.advice.otherSubnet':
     'Устройство вне подсети телефона, часто на заводском адресе. Задайте телефону статический адрес в подсети устройства, затем смените адрес устройства.',
   'scanner.advice.probableDuplicate':
-    'Похоже, с этого адреса отвечают два устройства, но не оба сообщили MAC. Отключите одно и повторите поиск, чтобы убедиться.',
+    'Похоже, с этого адреса отвечают два устройства, но как минимум одно не сообщило MAC. Отключите одно и повторите поиск, чтобы убедиться.',
   'scanner.again': 'Искать снова',
   'scanner.changes.added': 'Новое',
   'scanner.changes.gone': 'Пропало с прошлого поиска',
@@ -751,12 +751,12 @@ export const ru: Catalogue = {
   'scanner.changes.summary':
     'С прошлого поиска: новых {added, number}, сменили адрес {moved, number}, пропали {gone, number}',
   'scanner.count.all':
-    '{count, plural, one {# устройство} few {# устройства} other {# устройств}}',
+    '{count, plural, one {# устройство} few {# устройства} many {# устройств} other {# устройства}}',
   'scanner.count.camera':
-    '{count, plural, one {# камера} few {# камеры} other {# камер}}',
+    '{count, plural, one {# камера} few {# камеры} many {# камер} other {# камеры}}',
   'scanner.count.other': 'прочих: {count, number}',
   'scanner.count.recorder':
-    '{count, plural, one {# регистратор} few {# регистратора} other {# регистраторов}}',
+    '{count, plural, one {# регистратор} few {# регистратора} many {# регистраторов} other {# регистратора}}',
   'scanner.count.unknown': 'тип неизвестен: {count, number}',
   'scanner.csv.failed':
     'Не удалось отправить список. Освободите место и повторите.',
@@ -798,7 +798,7 @@ export const ru: Catalogue = {
   'scanner.field.tcpPort': 'Порт TCP',
   'scanner.filter.all': 'Все',
   'scanner.filter.label': 'Показать: {choice}',
-  'scanner.filter.none': 'Подходящих устройств нет',
+  'scanner.filter.none': 'Нет подходящих устройств',
   'scanner.filter.reset': 'Показать все устройства',
   'scanner.filter.shown': 'Показано {shown, number} из {total, number}',
   'scanner.flag.duplicate': 'Конфликт IP',
@@ -812,9 +812,9 @@ export const ru: Catalogue = {
   'scanner.notice.deviceLimit':
     'Предел списка — {max, number} устройств. Чтобы увидеть остальные, ищите по одному протоколу.',
   'scanner.notice.multicastRefused':
-    'Телефон запретил мультикаст, поэтому адреса опрошены по очереди. Устройства из других подсетей не видны, пока вы не введёте их в поле «Дополнительные адреса».',
+    'Телефон запретил мультикаст, поэтому адреса опрошены по очереди. Устройства из других подсетей не видны, пока вы не введёте их адреса в поле «Дополнительные адреса».',
   'scanner.notice.partlySwept':
-    'Сеть большая, поэтому по очереди опрошены только адреса {range}. Если устройства нет, введите его в поле «Дополнительные адреса».',
+    'Сеть большая, поэтому по очереди опрошены только адреса {range}. Если устройства нет, введите его адрес в поле «Дополнительные адреса».',
   'scanner.notice.portBusy':
     'Порт {protocol} занят другим приложением, устройства из других подсетей могут отсутствовать. Закройте другие приложения для камер.',
   'scanner.notice.protocolFailed':
@@ -878,7 +878,7 @@ export const ru: Catalogue = {
   'settings.ads.minutes': '{minutes} мин',
   'settings.ads.timeLeft': 'Осталось без рекламы',
   'settings.ads.watch': 'Посмотреть ролик',
-  'settings.company.title': 'Реквизиты организации',
+  'settings.company.title': 'Реквизиты',
   'settings.company.unset': 'Печатаются в шапке документов',
   'settings.data.header': 'Ваши данные',
   'settings.data.kept':
@@ -890,7 +890,7 @@ export const ru: Catalogue = {
   'settings.logins.confirm':
     'Каждый пароль придётся ввести заново. На самих устройствах пароли не изменятся.',
   'settings.logins.count':
-    '{count, plural, =0 {Сохранённых паролей нет.} one {В связке ключей телефона # пароль.} few {В связке ключей телефона # пароля.} other {В связке ключей телефона # паролей.}}',
+    '{count, plural, =0 {Сохранённых паролей нет.} one {В связке ключей телефона # пароль.} few {В связке ключей телефона # пароля.} many {В связке ключей телефона # паролей.} other {В связке ключей телефона # пароля.}}',
   'settings.logins.forget': 'Забыть все пароли',
   'settings.logins.header': 'Пароли устройств',
   'settings.logins.unreadable': 'Не удалось прочитать связку ключей.',
@@ -929,7 +929,7 @@ export const ru: Catalogue = {
   'signIn.failure.otherDevice':
     'По этому адресу теперь отвечает другое устройство, ничего не сохранено. Повторите поиск.',
   'signIn.failure.refused':
-    'Устройство отклонило эти данные. Измените их перед новой попыткой: несколько ошибок блокируют камеру на срок до 30 минут. У Hikvision пользователи ONVIF заводятся отдельно.',
+    'Устройство отклонило эти данные. Исправьте их перед новой попыткой: несколько ошибок блокируют камеру на срок до 30 минут. У Hikvision пользователи ONVIF заводятся отдельно.',
   'signIn.intro':
     'Введите логин и пароль ONVIF для {ip}. Они проверяются один раз и сохраняются на этом телефоне, только если подошли.',
   'signIn.notSaved.text':
@@ -947,7 +947,7 @@ export const ru: Catalogue = {
   'signature.method.declined': 'Отказ',
   'signature.method.paper': 'На бумаге',
   'signature.method.screen': 'На экране',
-  'signature.name': 'Имя',
+  'signature.name': 'Ф. И. О.',
   'signature.pad': 'Распишитесь здесь',
   'signature.pad.empty': 'Распишитесь в рамке или выберите другой способ.',
   'signature.pad.hint':
@@ -963,7 +963,7 @@ export const ru: Catalogue = {
   'storage.codec.hint':
     'Умные кодеки со знаком + снижают рекомендуемый битрейт на 40%.',
   'storage.dayCount':
-    '{count, plural, =0 {Меньше суток} one {# день} few {# дня} other {# дней}}',
+    '{count, plural, =0 {Меньше суток} one {# день} few {# дня} many {# дней} other {# дня}}',
   'storage.defaultName': 'Группа {number}',
   'storage.delete.button': 'Удалить группу',
   'storage.delete.title': 'Удалить «{name}»?',
@@ -973,10 +973,10 @@ export const ru: Catalogue = {
   'storage.estimate': 'Оценка',
   'storage.form.edit': 'Группа',
   'storage.form.new': 'Новая группа',
-  'storage.fps': 'Частота кадров (fps)',
+  'storage.fps': 'Частота кадров (к/с)',
   'storage.fps.hint': 'Для {standard} — не больше {max}.',
   'storage.given.days': 'Срок хранения (дней)',
-  'storage.given.diskTb': 'Объём диска (TB)',
+  'storage.given.diskTb': 'Объём диска (ТБ)',
   'storage.group': 'Группа',
   'storage.groups': 'Группы камер',
   'storage.mode': 'Рассчитать',
@@ -989,7 +989,7 @@ export const ru: Catalogue = {
   'storage.motion.low': 'Мало',
   'storage.motion.medium': 'Средне',
   'storage.name': 'Название',
-  'storage.override': 'Свой битрейт (kbps)',
+  'storage.override': 'Свой битрейт (кбит/с)',
   'storage.override.hint':
     'На одну камеру. Оставьте пустым, чтобы взять рекомендуемый.',
   'storage.perDay': 'В сутки',
@@ -998,7 +998,7 @@ export const ru: Catalogue = {
   'storage.result.days': 'Диска хватит на',
   'storage.result.disk': 'Нужен диск',
   'storage.rounding':
-    'Объём округляется вверх, дни — вниз. 1 TB равен 1000 GB, как указывают производители дисков; регистратор покажет для того же диска примерно на 9% меньше.',
+    'Объём округляется вверх, дни — вниз. 1 ТБ равен 1000 ГБ, как указывают производители дисков; регистратор покажет для того же диска примерно на 9% меньше.',
   'storage.standard': 'Видеостандарт',
   'storage.suggested': 'Рекомендуемый битрейт',
   'storage.title': 'Расчёт архива',
@@ -1056,13 +1056,13 @@ export const ru: Catalogue = {
   'unit.scanLabel': 'Сканировать этикетку',
   'unit.serial': 'Серийный номер',
   'unit.silence':
-    '«Не удалось подтвердить» не означает неисправность. Камера за регистратором или в другой сети не отвечает при поиске.',
+    '«Не удалось подтвердить» не означает неисправность. Камера за регистратором или в другой сети на поиск не отвечает.',
   'unit.warning.addressTaken': 'Этот IP-адрес уже занят: {place}.',
   'unit.warning.alreadyLinked':
     'Этот серийный номер или MAC уже привязан: {place}.',
   'unit.warning.duplicateIp': 'Этот IP-адрес есть у другого устройства в сети.',
   'unit.warning.nameless':
-    'Устройство не сообщило ни серийного номера, ни MAC, поэтому подтвердить его потом не получится. Отсканируйте этикетку или войдите в него на вкладке поиска.',
+    'Устройство не сообщило ни серийного номера, ни MAC, поэтому подтвердить его потом не получится. Отсканируйте этикетку или войдите в него на вкладке «Поиск».',
   'unit.warning.otherModel': 'По плану модель {planned}.',
   'unit.warning.probableDuplicateIp':
     'Вероятно, этот IP-адрес есть у другого устройства в сети.',

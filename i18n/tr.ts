@@ -4,7 +4,7 @@ import type {Catalogue} from './en';
 export const tr: Catalogue = {
   'acceptance.against.defects': 'Açık eksik: {count, number}',
   'acceptance.against.failed': 'Uygun olmayan kontrol: {count, number}',
-  'acceptance.against.open': 'Açık nokta: {count, number}',
+  'acceptance.against.open': 'Bekleyen nokta: {count, number}',
   'acceptance.against.title': '“Şartlı kabul” daha uygun olabilir',
   'acceptance.check.clock': 'Tarih ve saat doğru',
   'acceptance.check.night': 'Gece görüntüsü',
@@ -85,7 +85,7 @@ export const tr: Catalogue = {
   'changeNetwork.password.hint':
     'Onayınızdan sonra bir kez gönderilir. Yanlış parolalar cihazı 30 dakika kilitleyebilir.',
   'changeNetwork.password.refused':
-    'Cihaz bu girişi reddetti. Tekrar denemeden önce yeniden yazın.',
+    'Cihaz bu giriş bilgilerini reddetti. Tekrar denemeden önce yeniden yazın.',
   'changeNetwork.port.hint': 'Cihazdaki değeri korumak için boş bırakın.',
   'changeNetwork.problem.broadcast': 'Bu, alt ağın yayın adresidir.',
   'changeNetwork.problem.brokenMask':
@@ -98,7 +98,7 @@ export const tr: Catalogue = {
     'Ağ geçidi yeni adresin alt ağında olmalıdır.',
   'changeNetwork.problem.phone': 'Bu, telefonun kendi adresidir.',
   'changeNetwork.problem.portInUse':
-    'Bu portu cihazın başka bir servisi kullanıyor. Farklı bir port seçin.',
+    'Bu portu cihazın başka bir hizmeti kullanıyor. Farklı bir port seçin.',
   'changeNetwork.problem.reserved':
     'Bu adres ayrılmıştır, bir cihaza verilemez.',
   'changeNetwork.problem.taken': 'Bu adres taramadaki başka bir cihaza ait.',
@@ -126,7 +126,7 @@ export const tr: Catalogue = {
   'changeNetwork.stop.notActivated': 'Cihaz etkinleştirilmemiş',
   'changeNetwork.stop.notOnWifi': 'Wi-Fi bağlantısı yok',
   'changeNetwork.stop.otherDevice': 'Başka bir cihaz yanıt verdi',
-  'changeNetwork.stop.otherMake': 'Bu marka buradan değiştirilemez',
+  'changeNetwork.stop.otherMake': 'Bu marka buradan ayarlanamaz',
   'changeNetwork.stop.outOfReach': 'Cihaza ulaşılamıyor',
   'changeNetwork.stop.portClosed': 'DVRIP kullanılamıyor',
   'changeNetwork.stop.portInUse': 'Port kullanımda',
@@ -136,7 +136,7 @@ export const tr: Catalogue = {
   'changeNetwork.stop.unsupported': 'Bu yazılım sürümü desteklenmiyor',
   'changeNetwork.stop.wrongPassword': 'Kullanıcı adı veya parola yanlış',
   'changeNetwork.stopText.busy':
-    'Bu girişi kullanan diğer programları kapatıp yeniden deneyin.',
+    'Bu hesabı kullanan diğer programları kapatıp yeniden deneyin.',
   'changeNetwork.stopText.ignored':
     'O ayardan sonrakiler gönderilmedi. Başka bir değer deneyin veya web arayüzünü kullanın.',
   'changeNetwork.stopText.locked':
@@ -146,7 +146,7 @@ export const tr: Catalogue = {
   'changeNetwork.stopText.noPermission': 'Bir yönetici hesabı kullanın.',
   'changeNetwork.stopText.notActivated':
     'Henüz parolası yok. Web arayüzünden bir parola belirleyin, sonra yeniden tarayın.',
-  'changeNetwork.stopText.notOnWifi': 'Ekipmanla aynı Wi-Fi ağına bağlanın.',
+  'changeNetwork.stopText.notOnWifi': 'Cihazlarla aynı Wi-Fi ağına bağlanın.',
   'changeNetwork.stopText.otherDevice':
     '{ip} adresindeki cihazın MAC adresi {detail}; bu, seçtiğiniz cihaz değil. Fişini çekin veya yeniden tarayın.',
   'changeNetwork.stopText.otherMake':
@@ -156,7 +156,7 @@ export const tr: Catalogue = {
   'changeNetwork.stopText.portClosed':
     '{detail} numaralı TCP portu kapalı, bu yüzden parola gönderilmedi. Cihazın web arayüzünü kullanın.',
   'changeNetwork.stopText.portInUse':
-    '{detail} portunu cihazın başka bir servisi kullanıyor. Farklı bir port seçin.',
+    '{detail} portunu cihazın başka bir hizmeti kullanıyor. Farklı bir port seçin.',
   'changeNetwork.stopText.refused':
     'Bazı yazılımlar yeni portları yalnızca 1025 ve üzerinde kabul eder. Başka değerler deneyin veya web arayüzünü kullanın.',
   'changeNetwork.stopText.timeout':
@@ -183,7 +183,7 @@ export const tr: Catalogue = {
   'changeNetwork.verdictText.restartNeeded':
     'Bazı ayarlar ancak yeniden başlatınca geçerli olur. Cihazı kapatıp açın, sonra yeniden tarayın.',
   'changeNetwork.verdictText.unconfirmed':
-    'Cihaz yeni ayarları göstermedi. Yeniden başlıyor ya da telefonun duyamadığı bir alt ağda olabilir. Eski adresi de yeni adresi de dolu sayın.',
+    'Cihaz yeni ayarları göstermedi. Yeniden başlıyor ya da telefonun erişemediği bir alt ağda olabilir. Eski adresi de yeni adresi de dolu sayın.',
   'changeNetwork.wanted': 'İstenen',
   'common.cancel': 'Vazgeç',
   'common.delete': 'Sil',
@@ -213,10 +213,10 @@ export const tr: Catalogue = {
   'device.changeNetwork': 'Ağ ayarlarını değiştir',
   'device.copied': 'Kopyalandı',
   'device.copy': 'Kopyala',
-  'device.endpoint': 'ONVIF uç noktası',
+  'device.endpoint': 'ONVIF kimliği',
   'device.identity': 'Kimlik',
   'device.inferred':
-    'MAC, ONVIF uç noktasından çıkarıldı. Etiketle karşılaştırın.',
+    'MAC, ONVIF kimliğinden türetildi. Etiketle karşılaştırın.',
   'device.network': 'Ağ',
   'device.portCheck': 'Port kontrolü',
   'device.rescan': 'Bu cihazı yeniden tara',
@@ -275,7 +275,7 @@ export const tr: Catalogue = {
   'handover.reports': 'Raporlar',
   'handover.status.installed': 'Kuruldu',
   'handover.status.leftOut': 'Kapsam dışı',
-  'handover.status.open': 'Açık',
+  'handover.status.open': 'Bekliyor',
   'handover.title': 'Teslim',
   'handover.type': 'Yaz',
   'houseClip.left': 'Ödülünüze {seconds} sn kaldı',
@@ -316,8 +316,8 @@ export const tr: Catalogue = {
   'jobEditor.title.new': 'Yeni iş',
   'jobs.delete.failed.text':
     'Uygulamayı yeniden başlatın. İş hâlâ listedeyse tekrar silin.',
-  'jobs.delete.failed.title': 'Her şey silinemedi',
-  'jobs.delete.issued': 'Düzenlenmiş şu belgeler de silinir:',
+  'jobs.delete.failed.title': 'Bazı veriler silinemedi',
+  'jobs.delete.issued': 'Kesinleşmiş şu belgeler de silinir:',
   'jobs.delete.onlyCopy': 'Hiç paylaşılmadı: tek kopya bu',
   'jobs.delete.text':
     'Noktaları, fotoğrafları, ölçümleri ve raporları bu telefondan silinir. Bu işlem geri alınamaz.',
@@ -415,9 +415,9 @@ export const tr: Catalogue = {
   'link.linkRate': 'Bağlantı hızı',
   'link.missing': 'Ölçülmedi: {items}',
   'link.noAnswer':
-    'Puan yok. Ya burada bağlantı yok ya da yönlendirici denemeleri yanıtlamıyor. Hangisi olduğunu anlamak için yönlendiricinin yanında ölçün.',
+    'Puan yok. Ya burada bağlantı yok ya da yönlendirici sınamaları yanıtlamıyor. Hangisi olduğunu anlamak için yönlendiricinin yanında ölçün.',
   'link.outOf': '100 üzerinden {score}',
-  'link.probing': 'Deneme {done} / {total}',
+  'link.probing': 'Sınama {done} / {total}',
   'link.score': 'Puan',
   'link.sent': 'Gönderilen',
   'link.signal': 'Sinyal',
@@ -430,7 +430,7 @@ export const tr: Catalogue = {
   'link.verdict.notMeasured': 'Ölçülmedi',
   'link.verdict.poor': 'Zayıf',
   'linking.done': 'Bitti',
-  'linking.finished': 'Açık nokta kalmadı',
+  'linking.finished': 'Bekleyen nokta kalmadı',
   'linking.link': 'Eşle',
   'linking.linkAnyway': 'Yine de eşle',
   'linking.linked': 'Eşlendi: {position}',
@@ -439,8 +439,7 @@ export const tr: Catalogue = {
   'linking.method.typed': 'Yaz',
   'linking.planned': 'Planlanan: {model}',
   'linking.question': '{position} noktasına eşlensin mi?',
-  'linking.remaining':
-    '{count, plural, one {# nokta açık} other {# nokta açık}}',
+  'linking.remaining': '{count, plural, other {# nokta kaldı}}',
   'linking.skip': 'Atla',
   'linking.title': 'Cihazları eşle',
   'linking.undo': 'Geri al',
@@ -448,7 +447,7 @@ export const tr: Catalogue = {
   'measuring.at': 'Zaman',
   'measuring.done': 'Bitti',
   'measuring.fault.backgrounded':
-    'Uygulama ekrandan ayrıldı; bu, süre ölçümünü bozar. Açık tutup yeniden deneyin.',
+    'Uygulama arka plana geçti; bu, süre ölçümünü bozar. Açık tutup yeniden deneyin.',
   'measuring.fault.denied':
     'Telefon, uygulamanın bu ağa erişmesine izin vermiyor. Ayarlardan yerel ağ erişimine izin verin ve varsa VPN’i kapatın.',
   'measuring.fault.failed':
@@ -493,7 +492,7 @@ export const tr: Catalogue = {
   'measuring.saved': 'İşe kaydedildi.',
   'overview.addPoint': 'Nokta ekle',
   'overview.delete.defects': 'Eksikleri, noktası olmadan işte kalır.',
-  'overview.delete.device': 'Kurulu {device} cihazıyla eşleştirme',
+  'overview.delete.device': 'Kurulu {device} cihazıyla eşleme',
   'overview.delete.photos': 'Fotoğraflar: {count}',
   'overview.delete.readings': 'Bağlantı ölçümleri: {count}',
   'overview.delete.replacements': 'Değiştirilen cihazlar: {count}',
@@ -579,7 +578,7 @@ export const tr: Catalogue = {
     'Etikette parola olabileceği için hiçbir rapora girmez.',
   'photos.viewer.title': 'Fotoğraf',
   'point.accuracy': 'GPS ile, {distance} doğrulukla',
-  'point.bitrate.hint': 'İşin bit hızı için boş bırakın.',
+  'point.bitrate.hint': 'İşin bit hızını kullanmak için boş bırakın.',
   'point.cabled': 'Kablolu',
   'point.cabled.hint': 'Kablolu kamera için Wi-Fi değerlendirmesi yapılmaz.',
   'point.camera': 'Kamera',
@@ -602,7 +601,7 @@ export const tr: Catalogue = {
   'point.notes': 'Notlar',
   'point.numbered': 'Nokta {number}',
   'point.override': 'Farklı kamera modeli',
-  'point.override.hint': 'İşin kamerası için boş bırakın.',
+  'point.override.hint': 'İşin kamerasını kullanmak için boş bırakın.',
   'point.photos': 'Fotoğraflar',
   'point.saved': '“{name}” kaydedildi.',
   'point.title.edit': 'Nokta',
@@ -610,7 +609,7 @@ export const tr: Catalogue = {
   'ports.allBlocked':
     'Hiçbir port yanıt vermedi. Cihaz kapalı veya güvenlik duvarı arkasında olabilir ya da bu ağ ona ulaşamıyor olabilir.',
   'ports.common': 'Yaygın',
-  'ports.failed': 'Portlar denetlenemedi',
+  'ports.failed': 'Portlar kontrol edilemedi',
   'ports.host': 'Adres',
   'ports.host.hint': 'Sunucu adı, IP adresi veya yapıştırılmış bir bağlantı.',
   'ports.host.wrong':
@@ -618,10 +617,10 @@ export const tr: Catalogue = {
   'ports.legend':
     'Kapalı: karşı taraf bağlantıyı reddetti. Engelli: 3 saniye içinde yanıt gelmedi.',
   'ports.maybeOwnAddress':
-    'Bu sahanın kendi adresiyse içeriden denetim hiçbir şey kanıtlamaz. Wi-Fi’yi kapatıp yeniden çalıştırın.',
-  'ports.over.cellular': 'Bu telefondan mobil veri üzerinden denetlendi.',
-  'ports.over.other': 'Bu telefondan kablo veya VPN üzerinden denetlendi.',
-  'ports.over.wifi': 'Bu telefondan Wi-Fi üzerinden denetlendi.',
+    'Bu, sahanın kendi adresiyse içeriden yapılan kontrol hiçbir şey kanıtlamaz. Wi-Fi’yi kapatıp yeniden çalıştırın.',
+  'ports.over.cellular': 'Bu telefondan mobil veri üzerinden kontrol edildi.',
+  'ports.over.other': 'Bu telefondan kablo veya VPN üzerinden kontrol edildi.',
+  'ports.over.wifi': 'Bu telefondan Wi-Fi üzerinden kontrol edildi.',
   'ports.ownAddress':
     'Bu, sahanın kendi WAN IP adresi. İçeriden alınan sonuç internetten erişim hakkında hiçbir şey kanıtlamaz. Wi-Fi’yi kapatıp yeniden çalıştırın.',
   'ports.port': 'Port',
@@ -631,9 +630,9 @@ export const tr: Catalogue = {
   'ports.ports.hint': 'Örneğin {example}. En çok {max} TCP portu.',
   'ports.ports.notPort':
     '“{part}”, 1 ile 65535 arasında bir port veya aralık değil.',
-  'ports.ports.tooMany': 'Bir seferde en çok {max} port denetleyin.',
+  'ports.ports.tooMany': 'Bir seferde en çok {max} port kontrol edin.',
   'ports.presets': 'Hazır listeler',
-  'ports.progress': 'Denetlenen: {done} / {total}',
+  'ports.progress': 'Kontrol: {done} / {total}',
   'ports.run': 'Çalıştır',
   'ports.state': 'Durum',
   'ports.state.blocked': 'Engelli',
@@ -662,13 +661,13 @@ export const tr: Catalogue = {
   'positionHandover.reason': 'Neden',
   'positionHandover.replace': 'Değiştir',
   'positionHandover.replace.intro':
-    'Eski cihaz, bugünün tarihi ve nedeniyle birlikte tutanakta kalır. Kontrolleri silinir. Ardından yeni cihazı eşleyin ve eskisinin fotoğraflarını yenileyin.',
+    'Eski cihaz, bugünün tarihi ve nedeniyle birlikte tutanakta kalır. Kontrolleri silinir. Ardından yeni cihazı eşleyin ve eskisini gösteren fotoğrafları yeniden çekin.',
   'positionHandover.replace.title': 'Cihazı değiştir',
   'positionHandover.replaced': 'Değiştirilen cihazlar',
   'positionHandover.replaced.delete': 'Bu kayıt tutanaktan silinsin mi?',
   'positionHandover.unlink': 'Eşlemeyi kaldır',
   'positionHandover.unlink.text':
-    'Kontrolleri silinir ve tutanakta yer almaz. Başka bir cihazla değiştirildiyse Değiştir’i kullanın.',
+    'Kontrolleri silinir ve cihaz tutanakta yer almaz. Başka bir cihazla değiştirildiyse Değiştir’i kullanın.',
   'positionHandover.unlink.title': 'Bu cihazın eşlemesi kaldırılsın mı?',
   'reportPreview.confirm.paper':
     'Burada imzalamayanlar için kâğıt üzerinde imza satırı bırakılır.',
@@ -677,11 +676,11 @@ export const tr: Catalogue = {
   'reportPreview.confirm.title': 'Belge kesinleştirilsin mi?',
   'reportPreview.drawing': 'Sayfalar hazırlanıyor',
   'reportPreview.issue': 'Belgeyi kesinleştir',
-  'reportPreview.issuing': 'Düzenleniyor',
+  'reportPreview.issuing': 'Kesinleştiriliyor',
   'reportPreview.title': 'Taslak',
   'reportPreview.unreadable': 'Sayfalar gösterilemedi.',
   'reports.fault.kept':
-    'Saklanan PDF eksik veya bozuk. Yeni bir revizyon düzenleyin.',
+    'Saklanan PDF eksik veya bozuk. Yeni bir revizyon oluşturun.',
   'reports.fault.logo':
     'Logonuz eksik veya bozuk. Firma bilgilerinden yeniden seçin.',
   'reports.fault.other':
@@ -697,10 +696,10 @@ export const tr: Catalogue = {
   'reports.gap.company': 'Firmanızın adı girilmediği için belgede antet yok.',
   'reports.gap.company.fix': 'Firma bilgilerini gir',
   'reports.gap.open': '{count, plural, other {# noktada henüz cihaz yok.}}',
-  'reports.gap.outcome': 'Teslimde sonuç seçilmedi.',
+  'reports.gap.outcome': 'Teslim ekranında sonuç seçilmedi.',
   'reports.issued.earlier':
-    'Raporlar bölümündeki önceki sürümler: {count}. Bunlardan hiç paylaşılmayan: {unshared}.',
-  'reports.issued.header': 'Düzenlenen belgeler',
+    'Raporlar bölümündeki önceki revizyonlar: {count}. Bunlardan hiç paylaşılmayan: {unshared}.',
+  'reports.issued.header': 'Kesinleşen belgeler',
   'reports.issued.neverShared': 'Hiç paylaşılmadı',
   'reports.issued.replaced': 'Yenisi var',
   'reports.issued.signed': 'İmzalı',
@@ -741,7 +740,7 @@ export const tr: Catalogue = {
   'scanner.advice.otherSubnet':
     'Telefonun alt ağının dışında; çoğunlukla fabrika adresindedir. Telefona cihazın alt ağında sabit bir adres verin, ardından cihazın adresini değiştirin.',
   'scanner.advice.probableDuplicate':
-    'Bu adresten iki cihaz yanıt veriyor gibi, ancak ikisi birden MAC bildirmedi. Emin olmak için birini çıkarıp yeniden tarayın.',
+    'Bu adresten iki cihaz yanıt veriyor gibi, ancak en az biri MAC bildirmedi. Emin olmak için birini çıkarıp yeniden tarayın.',
   'scanner.again': 'Yeniden tara',
   'scanner.changes.added': 'Yeni',
   'scanner.changes.gone': 'Son taramadan beri kayıp',
@@ -760,10 +759,10 @@ export const tr: Catalogue = {
     'Cihazlar aynı IP adresini kullanıyor: {addresses}',
   'scanner.duplicates.probable':
     'Cihazlar muhtemelen aynı IP adresini kullanıyor: {addresses}',
-  'scanner.empty.hindered': 'Kontrol edilecek diğer noktalar',
+  'scanner.empty.hindered': 'Başka neler kontrol edilmeli',
   'scanner.empty.title': 'Hiçbir cihaz yanıt vermedi',
   'scanner.end.backgrounded':
-    'Uygulama ekrandan çıkınca tarama sona erdi; eksik cihaz olabilir.',
+    'Uygulama arka plana geçince tarama sona erdi; eksik cihaz olabilir.',
   'scanner.end.denied':
     'Telefon bu uygulamanın yerel ağı kullanmasına izin vermiyor. Telefon ayarlarından izin verin.',
   'scanner.end.failed':
@@ -787,7 +786,7 @@ export const tr: Catalogue = {
   'scanner.field.model': 'Model',
   'scanner.field.name': 'Ad',
   'scanner.field.onvifPort': 'ONVIF portu',
-  'scanner.field.protocols': 'Bulan protokol',
+  'scanner.field.protocols': 'Protokol',
   'scanner.field.serial': 'Seri numarası',
   'scanner.field.tcpPort': 'TCP portu',
   'scanner.filter.all': 'Tümü',
@@ -804,17 +803,17 @@ export const tr: Catalogue = {
   'scanner.flag.probableDuplicate': 'Olası IP çakışması',
   'scanner.listening': 'Cihazlar aranıyor',
   'scanner.notice.deviceLimit':
-    'Liste {max, number} cihazda durur. Diğerlerini görmek için protokolleri tek tek tarayın.',
+    'Liste en fazla {max, number} cihaz gösterir. Diğerlerini görmek için protokolleri tek tek tarayın.',
   'scanner.notice.multicastRefused':
-    'Telefon çoklu yayını reddetti; adresler tek tek soruldu. Diğer alt ağlardaki cihazlar, “Ek adresler” alanına girilmedikçe görünmez.',
+    'Telefon çoklu yayını reddetti; adresler tek tek sorgulandı. Diğer alt ağlardaki cihazlar, adresleri “Ek adresler” alanına girilmedikçe görünmez.',
   'scanner.notice.partlySwept':
-    'Bu ağ büyük olduğundan yalnızca {range} tek tek soruldu. Eksik cihaz varsa “Ek adresler” alanına girin.',
+    'Bu ağ büyük olduğundan yalnızca {range} tek tek sorgulandı. Eksik cihaz varsa adresini “Ek adresler” alanına girin.',
   'scanner.notice.portBusy':
     '{protocol} portunu başka bir uygulama kullanıyor; diğer alt ağlardaki cihazlar eksik olabilir. Diğer kamera uygulamalarını kapatın.',
   'scanner.notice.protocolFailed':
     '{protocol} çalışamadı; cihazları eksik olabilir. Diğer kamera uygulamalarını ve varsa VPN’i kapatın.',
   'scanner.notice.sweepUnfinished':
-    'Süre içinde {total, number} adresten yalnızca {swept, number} tanesi soruldu. Daha uzun bir tarama süresi seçin.',
+    'Süre içinde {total, number} adresten yalnızca {swept, number} tanesi sorgulandı. Daha uzun bir tarama süresi seçin.',
   'scanner.options.lastProtocol': 'En az bir protokol açık kalır.',
   'scanner.options.longer': 'Tarama süresini uzat',
   'scanner.options.protocol': '{protocol} ile tara',
@@ -847,7 +846,7 @@ export const tr: Catalogue = {
   'scanner.tip.onvif':
     'Hikvision ve bazı başka markalar ONVIF kapalı gelir. SADP’yi açık tutun veya kamerada ONVIF’i açın.',
   'scanner.tip.poe':
-    'Kayıt cihazının kendi PoE portlarındaki kameralara erişilemez. Onları switch’e takın.',
+    'Kayıt cihazının kendi PoE portlarındaki kameralara erişilemez. Onları ağ anahtarına takın.',
   'scanner.tip.power':
     'Gücü ve kabloları kontrol edin. Bir kameranın açılması yaklaşık bir dakika sürer.',
   'scanner.tip.protocols': 'Üç protokolü de açın.',
@@ -856,14 +855,14 @@ export const tr: Catalogue = {
   'scanner.title': 'Tarama',
   'scanner.unknownModel': 'Model bilinmiyor',
   'scanner.word.camera': 'Kamera',
-  'scanner.word.inferred': 'tahmini',
+  'scanner.word.inferred': 'türetildi',
   'scanner.word.no': 'Hayır',
   'scanner.word.notes': 'Notlar',
   'scanner.word.other': 'Diğer',
   'scanner.word.recorder': 'Kayıt cihazı',
   'scanner.word.yes': 'Evet',
   'settings.about.affiliation':
-    'Bu uygulama ONVIF, Dahua, Hikvision, Xiongmai veya başka bir üretici ya da protokol sahibiyle bağlantılı değildir ve onlarca onaylanmamıştır. Adlar sahiplerine aittir.',
+    'Bu uygulama ONVIF, Dahua, Hikvision, Xiongmai veya başka bir üretici ya da protokol sahibiyle bağlantılı değildir ve onlar tarafından onaylanmamıştır. Adlar sahiplerine aittir.',
   'settings.about.credits':
     'Raporlarda SIL Open Font License 1.1 kapsamındaki IBM Plex (© IBM Corp.) kullanılır. Simgeler MIT lisanslı Ant Design’dandır. Çevirileri bir dil modeli yazmıştır.',
   'settings.about.header': 'Hakkında',
@@ -877,9 +876,9 @@ export const tr: Catalogue = {
   'settings.company.unset': 'Raporlarınızın başına yazılır',
   'settings.data.header': 'Verileriniz',
   'settings.data.kept':
-    'İşler, fotoğraflar, müşteri bilgileri ve cihaz parolaları bu telefonda kalır. Hesap ve sunucu kopyası yoktur, yedeklere de girmez. Paylaştığınız PDF tek kopyadır: telefon kaybolur veya uygulama silinirse işleriniz gider.',
+    'İşler, fotoğraflar, müşteri bilgileri ve cihaz parolaları bu telefonda kalır. Hesap ve sunucu kopyası yoktur; bu veriler yedeklere de girmez. Paylaştığınız PDF tek kopyadır: telefon kaybolur veya uygulama silinirse işlerinizi kaybedersiniz.',
   'settings.data.network':
-    'İnternet yalnızca hız testi, WAN IP sorgusu, port denetimi ve garanti sorgusu için, siz başlattığınızda kullanılır.',
+    'İnternet yalnızca hız testi, WAN IP sorgusu, port kontrolü ve garanti sorgusu için, siz başlattığınızda kullanılır.',
   'settings.display.header': 'Görünüm',
   'settings.language': 'Dil',
   'settings.logins.confirm':
@@ -924,7 +923,7 @@ export const tr: Catalogue = {
   'signIn.failure.otherDevice':
     'Bu adreste artık başka bir cihaz yanıt veriyor; hiçbir şey saklanmadı. Yeniden tarayın.',
   'signIn.failure.refused':
-    'Cihaz bu girişi reddetti. Yeniden denemeden önce değiştirin: birkaç yanlış deneme kamerayı 30 dakikaya kadar kilitler. Hikvision’da ONVIF kullanıcıları ayrıdır.',
+    'Cihaz bu giriş bilgilerini reddetti. Yeniden denemeden önce düzeltin: birkaç yanlış deneme kamerayı 30 dakikaya kadar kilitler. Hikvision’da ONVIF kullanıcıları ayrıdır.',
   'signIn.intro':
     '{ip} cihazının ONVIF giriş bilgilerini girin. Bir kez denenir ve yalnızca doğruysa bu telefonda saklanır.',
   'signIn.notSaved.text':
@@ -935,15 +934,15 @@ export const tr: Catalogue = {
   'signIn.submit': 'Oturum aç',
   'signIn.title': 'Ayrıntılar',
   'signIn.username': 'Kullanıcı adı',
-  'signIn.waiting': 'Cihaza soruluyor',
+  'signIn.waiting': 'Cihaz sorgulanıyor',
   'signature.clear': 'Baştan başla',
   'signature.method': 'İmza',
-  'signature.method.absent': 'Hazır değil',
+  'signature.method.absent': 'Bulunmuyor',
   'signature.method.declined': 'İmzalamıyor',
   'signature.method.paper': 'Kâğıtta',
   'signature.method.screen': 'Ekranda',
   'signature.name': 'Ad soyad',
-  'signature.pad': 'Buraya imzalayın',
+  'signature.pad': 'Burayı imzalayın',
   'signature.pad.empty': 'İmzayı kutuya çizin veya başka bir yol seçin.',
   'signature.pad.hint':
     'Az önce okuduğunuz belgeyi imzalıyorsunuz. Belgede yapılacak her değişiklik imzanızı siler.',
@@ -1000,7 +999,7 @@ export const tr: Catalogue = {
   'storage.worst': 'Sürekli hareket',
   'storageNotice.afresh': 'Yeni ayarlarla başla',
   'storageNotice.afresh.text':
-    'Firma bilgilerinizi, servis adreslerini ve kamera gruplarını yeniden girmeniz gerekecek. İşler etkilenmez.',
+    'Firma bilgilerinizi, hizmet adreslerini ve kamera gruplarını yeniden girmeniz gerekecek. İşler etkilenmez.',
   'storageNotice.problem.damaged':
     'Ayarlarınız bozuk. Oldukları gibi bırakıldılar; değişiklikler kaydedilmiyor.',
   'storageNotice.problem.newer':
@@ -1010,7 +1009,7 @@ export const tr: Catalogue = {
   'storageNotice.problem.slow':
     'Ayarlarınız hâlâ okunuyor. Okunduğunda şimdi değiştirdiklerinizin yerini alacak.',
   'storageNotice.problem.unreadable':
-    'Telefon ayarlarınızı okuyamadı. Oldukları gibi bırakıldılar; değişiklikler kaydedilmiyor.',
+    'Telefon, ayarlarınızı okuyamadı. Oldukları gibi bırakıldılar; değişiklikler kaydedilmiyor.',
   'tools.detail.PortChecker': 'Bir sahanın veya cihazın açık portlarını görün',
   'tools.detail.StorageCalculator':
     'Gün sayısına göre disk veya diske göre gün sayısı',
@@ -1029,7 +1028,7 @@ export const tr: Catalogue = {
   'unit.kind.switch': 'Ağ anahtarı',
   'unit.labelSerial': 'Etiketteki seri numarası',
   'unit.mac': 'MAC adresi',
-  'unit.macInferred': 'MAC adresi (çıkarım)',
+  'unit.macInferred': 'MAC adresi (türetildi)',
   'unit.model': 'Model',
   'unit.needsAnything': 'Seri numarasını, modeli veya MAC adresini girin.',
   'unit.needsIdentity': 'Seri numarasını veya MAC adresini girin.',
@@ -1057,7 +1056,7 @@ export const tr: Catalogue = {
   'unit.warning.duplicateIp':
     'Ağdaki başka bir cihaz da bu IP adresini kullanıyor.',
   'unit.warning.nameless':
-    'Seri numarası veya MAC vermedi, bu yüzden sonradan doğrulanamaz. Etiketini tarayın veya tarama sekmesinden cihaza giriş yapın.',
+    'Seri numarası veya MAC vermedi, bu yüzden sonradan doğrulanamaz. Etiketini tarayın veya Tarama sekmesinden cihazda oturum açın.',
   'unit.warning.otherModel': 'Planlanan model: {planned}.',
   'unit.warning.probableDuplicateIp':
     'Ağdaki başka bir cihaz da büyük olasılıkla bu IP adresini kullanıyor.',
@@ -1069,23 +1068,23 @@ export const tr: Catalogue = {
   'warranty.model': 'Model',
   'warranty.serial': 'Seri numarası',
   'warranty.serial.hint': 'Yalnızca seri numarası gönderilir.',
-  'warranty.setAddress': 'Servis adresini ayarla',
+  'warranty.setAddress': 'Hizmet adresini ayarla',
   'warranty.status.active': 'Garanti kapsamında',
   'warranty.status.expired': 'Garanti süresi dolmuş',
   'warranty.status.void': 'Garanti geçersiz',
   'warranty.text.noService':
-    'Sorgu yapılmadı. Servis adresini distribütörünüzden isteyin.',
+    'Sorgu yapılmadı. Hizmet adresini distribütörünüzden isteyin.',
   'warranty.text.notFound':
-    'Serviste {serial} için kayıt yok. Etiketle karşılaştırın veya satıcıya sorun.',
+    'Hizmette {serial} için kayıt yok. Etiketle karşılaştırın veya satıcıya sorun.',
   'warranty.text.notUnderstood':
-    'Servis adresi yanlış olabilir veya bu Wi-Fi önce oturum açmanızı istiyor olabilir.',
+    'Hizmet adresi yanlış olabilir veya bu Wi-Fi önce oturum açmanızı istiyor olabilir.',
   'warranty.text.unavailable':
     'Telefonun internet bağlantısını kontrol edip yeniden deneyin.',
   'warranty.title': 'Garanti',
-  'warranty.title.noService': 'Garanti servisi ayarlanmamış',
+  'warranty.title.noService': 'Garanti hizmeti ayarlanmamış',
   'warranty.title.notFound': 'Bulunamadı',
   'warranty.title.notUnderstood': 'Yanıt anlaşılamadı',
-  'warranty.title.unavailable': 'Garanti servisi yanıt vermiyor',
+  'warranty.title.unavailable': 'Garanti hizmeti yanıt vermiyor',
   'web.failed':
     '{address} açılmadı. Cihaz kapalı olabilir, başka bir port kullanıyor veya telefonun güvenmediği bir sertifikayla HTTPS istiyor olabilir.',
   'web.loading': '{address} açılıyor',
