@@ -91,4 +91,5 @@ nav i {
 input,
 textarea {
   outline: none;
+  scroll-margin-block: 64px;
 }
