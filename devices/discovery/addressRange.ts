@@ -7,7 +7,7 @@ export const maxRangeSize = 1024;
 
 export type RangeProblem = 'notAnAddress' | 'notPrivate' | 'tooLarge';
 
-export type ParsedRange =
+type ParsedRange =
   | {range: AddressRange; problem?: undefined}
   | {range?: undefined; problem: RangeProblem};
 

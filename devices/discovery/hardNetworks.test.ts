@@ -154,6 +154,17 @@ test('1,000 mixed devices behind loss: none missed', async () => {
   ).toEqual([]);
 });
 
+test('on a large site, each protocol is heard out before the next is asked', async () => {
+  const devices = makeDevices(900, ['axis', 'dahua', 'hikvision']);
+  const site = createSite({network: wide, devices, replySpreadMs: 500});
+  const toGroup = () =>
+    site.sent.filter(({address}) => address.startsWith('239.')).length;
+  const sentBy: number[] = [];
+  [600, 2000].forEach(ms => setTimeout(() => sentBy.push(toGroup()), ms));
+  await scanSite(site, {windowSeconds: 3});
+  expect(sentBy).toEqual([1, 2]);
+});
+
 test('probing thins out once it adds nothing', async () => {
   const site = createSite();
   const sentBy: number[] = [];

@@ -42,6 +42,11 @@ export class Inbox {
     return this.answered[protocol].size;
   }
 
+  /** On the protocol that has the most. */
+  mostHeard() {
+    return Math.max(...this.protocols.map(name => this.addressesHeard(name)));
+  }
+
   receive({bytes, address}: Datagram) {
     const reply = recogniseReply(bytes);
     if (!reply) {

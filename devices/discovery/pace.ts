@@ -2,6 +2,11 @@ import {sleep} from '../../platform/clock';
 
 /** Replies a second that a phone can read and stay responsive. */
 const phoneReadsPerSecond = 1000;
+/**
+ * The share of its reads that may be news. More means a large site whose
+ * replies are still arriving, and another probe would pile onto them.
+ */
+const newsShare = 0.5;
 /** Once nothing is new, repeats are worth far less of its time. */
 const quietSlowdown = 4;
 const quietAfterMs = 1000;
@@ -33,6 +38,7 @@ export class Pace {
 
   private lastNewsMs: number | undefined;
   private paidUntilMs = 0;
+  private newsPaidUntilMs = 0;
 
   /** `elapsedMs` gives the time since the scan began. */
   constructor(
@@ -49,6 +55,7 @@ export class Pace {
     const now = this.elapsedMs();
     if (isNews) {
       this.lastNewsMs = now;
+      this.newsPaidUntilMs += 1000 / (newsShare * this.readsPerSecond);
     }
     // A device may answer only the last form of probe, so one round is never slowed.
     const isQuiet = this.rounds > 0 && this.quietMs() > quietAfterMs;
@@ -74,7 +81,8 @@ export class Pace {
       waitMs = gapMs;
       const now = this.elapsedMs();
       isBusy =
-        this.paidUntilMs > now + allowedBacklogMs ||
+        Math.max(this.paidUntilMs, this.newsPaidUntilMs) >
+          now + allowedBacklogMs ||
         (this.lastNewsMs === undefined && now < blindUntilMs) ||
         // On a phone, timers queue behind unread replies, so a late one shows
         // a backlog that has not been counted yet.

@@ -81,14 +81,15 @@ export const probeInRounds = async (
 
   while (!isOver()) {
     const round = interleave(protocols, pace.rounds);
-    for (const {protocol, probe} of round) {
+    for (const {protocol, probe, turn} of round) {
       if (!isOver()) {
         send(protocol, probe);
-        await pace.waitForTurn(
-          roundMs / round.length,
-          inbox.addressesHeard(protocol),
-          signal,
-        );
+        // A protocol that was never asked may wake as many as any other has.
+        const isFirst = pace.rounds === 0 && turn === 0;
+        const expected = isFirst
+          ? inbox.mostHeard()
+          : inbox.addressesHeard(protocol);
+        await pace.waitForTurn(roundMs / round.length, expected, signal);
       }
     }
     pace.rounds++;

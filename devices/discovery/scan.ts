@@ -13,6 +13,7 @@ import {noAddress} from './sighting';
 import {sweep} from './sweep';
 import {scanWindow} from './types';
 import type {ScanEnd, ScanNotice, ScanOptions, ScanResult} from './types';
+import {watchForEnd} from './watchForEnd';
 
 /** Devices take up to half a second to answer; most take far less. */
 const replyTimeMs = 350;
@@ -27,37 +28,6 @@ const sweptRanges = ({only, extraRange}: ScanOptions) => [
   ...(only && only.ip !== noAddress ? [{first: only.ip, last: only.ip}] : []),
   ...(extraRange ? [extraRange] : []),
 ];
-
-/** Ends a scan once, for the first reason given, and stops watching for more. */
-const watchForEnd = (
-  {wifi, system}: DevicePlatform,
-  network: LocalNetwork,
-  stop: AbortSignal | undefined,
-) => {
-  const controller = new AbortController();
-  let reason: ScanEnd | undefined;
-  const end = (why: ScanEnd) => {
-    if (!reason) {
-      reason = why;
-      unsubscribes.forEach(unsubscribe => unsubscribe());
-      controller.abort();
-    }
-  };
-  const checkWifi = async () => {
-    const now = await wifi.localNetwork().catch(() => undefined);
-    if (now?.address !== network.address) {
-      end('wifiLost');
-    }
-  };
-  const onStop = () => end('stopped');
-  stop?.addEventListener('abort', onStop);
-  const unsubscribes = [
-    () => stop?.removeEventListener('abort', onStop),
-    wifi.onChange(checkWifi),
-    system.onBackground(() => end('backgrounded')),
-  ];
-  return {signal: controller.signal, end, checkWifi, reason: () => reason};
-};
 
 const scanNetwork = async (
   platform: DevicePlatform,

@@ -6,10 +6,10 @@ import type {AddressRange, ScanNotice} from './types';
 import {wireProtocols} from './wireProtocols';
 
 const tickMs = 20;
-const maxPacketsPerTick = 24;
+const maxPacketsPerTick = 30;
 /** Every empty address also costs the network three ARP broadcasts. */
-const maxAddressesPerTick = 5;
-/** The least rest after a pass; it grows by as much with each. */
+const addressesPerTick = 5;
+/** The least rest after a pass. On a small site it grows by as much with each. */
 const restMs = 150;
 /**
  * Past this many devices, probes to the group are few and the sweep must find
@@ -41,6 +41,7 @@ export const sweep = async (
     signal.aborted ||
     lanes.length === 0 ||
     pace.elapsedMs() > context.lastProbeMs;
+  const isLargeSite = () => inbox.mostHeard() > largeSite;
 
   /** Gives the number of addresses that it got through. */
   const sweepOnce = async (pass: number) => {
@@ -49,16 +50,15 @@ export const sweep = async (
       return {protocol, port, bytes: unicast[pass % unicast.length].bytes()};
     });
     let next = 0;
+    let ticks = 1;
     while (next < addresses.length && !isOver()) {
       const packetLimit =
         pace.packets + Math.min(pace.packetAllowance(), maxPacketsPerTick);
-      const isLargeSite = protocols.some(
-        protocol => inbox.addressesHeard(protocol) > largeSite,
-      );
+      const leastUnanswered = isLargeSite() ? probes.length : 1;
       let asked = 0;
       while (
         next < addresses.length &&
-        asked < maxAddressesPerTick &&
+        asked < ticks * addressesPerTick &&
         pace.packets < packetLimit
       ) {
         const lane = lanes[(next + pass) % lanes.length];
@@ -66,14 +66,17 @@ export const sweep = async (
         const unanswered = probes.filter(
           ({protocol}) => !inbox.hasAnswered(protocol, address),
         );
-        if (unanswered.length >= (isLargeSite ? probes.length : 1)) {
+        if (unanswered.length >= leastUnanswered) {
           asked++;
           unanswered.forEach(({protocol, port, bytes}) =>
             sockets.send(lane, bytes, {address, port}, tallies[protocol]),
           );
         }
       }
+      const sleptAtMs = pace.elapsedMs();
       await sleep(tickMs, signal);
+      // Timers queue behind unread replies, so a late tick makes up for those lost.
+      ticks = Math.max(1, Math.floor((pace.elapsedMs() - sleptAtMs) / tickMs));
     }
     return next;
   };
@@ -83,7 +86,8 @@ export const sweep = async (
     notices.push({kind: 'sweepUnfinished', swept, total: addresses.length});
   }
   for (let pass = 1; !isOver(); pass++) {
-    await sleep(Math.max(pace.quietMs() / 2, pass * restMs), signal);
+    const leastMs = isLargeSite() ? restMs : pass * restMs;
+    await sleep(Math.max(pace.quietMs() / 2, leastMs), signal);
     await sweepOnce(pass);
   }
   return notices;

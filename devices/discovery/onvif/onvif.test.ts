@@ -118,6 +118,15 @@ test.each([
   expect(read({types, scopes}).kind).toBe(kind);
 });
 
+test.each([
+  ['a byte order mark', '\ufeff', ''],
+  ['line ends and NULs around it', '\r\n', '\r\n\0\0'],
+])('reads a reply with %s, and a bare & in a name', (_, before, after) => {
+  const body = match({scopes: '@name/B&B'});
+  const xml = `${before}<?xml version="1.0"?><Envelope><Body>${body}</Body></Envelope>${after}`;
+  expect(rowsAfter([[sender, xml]])).toMatchObject([{name: 'B&B'}]);
+});
+
 test('leaves out what is only a Device', () => {
   const plain = {types: 'wsdp:Device', xaddrs: 'http://nas:5357/x'};
   expect(read(plain)).toBeUndefined();

@@ -1,6 +1,6 @@
 import {portField} from '../sighting';
 
-export interface ServiceAddress {
+interface ServiceAddress {
   tls: boolean;
   /** As advertised; IPv6 keeps its brackets. */
   host: string;
