@@ -33,11 +33,13 @@ const parseJson = (bytes: Uint8Array): unknown => {
   try {
     return JSON.parse(text);
   } catch (error) {
-    const cause = (error as Error).message.replace(
-      /in JSON at position (\d+).*/,
-      (_, at: string) =>
-        `on line ${text.slice(0, Number(at)).split('\n').length}`,
-    );
+    const cause = (error as Error).message
+      .replace(/\s+/g, ' ')
+      .replace(
+        /in JSON at position (\d+).*/,
+        (_, at: string) =>
+          `on line ${text.slice(0, Number(at)).split('\n').length}`,
+      );
     const hint = text.includes('\0')
       ? 'it may be UTF-16; save it as UTF-8'
       : cause;

@@ -8,7 +8,7 @@ const cases = [
   {type: 'survey', language: 'tr', watermark: false},
 ] as const;
 
-/** Runs on Hermes, and on Node to compare. */
+/** Runs on each engine. */
 export const main = async (fonts: Record<FontFace, string>) => {
   const pdfs = [];
   for (const choice of cases) {
