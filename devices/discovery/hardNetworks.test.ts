@@ -78,6 +78,25 @@ describe('with no multicast or broadcast', () => {
   });
 });
 
+test('every typed ONVIF probe is broadcast in turn, for switches that filter the group', async () => {
+  const site = createSite({
+    devices: [onlyDp0, /dp0:Device/, /dn:Network/].map((onvifProbe, nth) =>
+      makeDevice('axis', `192.168.1.${2 + nth}`, {onvifProbe}),
+    ),
+  });
+  const open: typeof site.udp.open = async options => {
+    const socket = await site.udp.open(options);
+    return {
+      ...socket,
+      send: async (bytes, address, port) =>
+        address.endsWith('.255')
+          ? socket.send(bytes, address, port)
+          : undefined,
+    };
+  };
+  expect((await scanSite({...site, udp: {open}})).devices).toHaveLength(3);
+});
+
 test('a routed VLAN is found by its range, and only so', async () => {
   const devices = oneOfEach('10.9.8', {routed: true});
   await findAll(

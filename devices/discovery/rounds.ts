@@ -58,12 +58,12 @@ export const probeInRounds = async (
   const send = (protocol: Protocol, probe: Probe) => {
     const {group, port} = wireProtocols[protocol];
     for (const {socket, network, ...channel} of channels) {
-      // The subnet's own broadcast needs no default route and picks the
-      // interface; only the general one reaches devices on another subnet.
+      // Only the general broadcast reaches devices on another subnet; only the
+      // subnet's own picks the interface on every host.
       const broadcast =
         pace.rounds % 2 === 0
-          ? broadcastAddress(network.address, network.mask)
-          : '255.255.255.255';
+          ? '255.255.255.255'
+          : broadcastAddress(network.address, network.mask);
       if (socket && channel.protocol === protocol) {
         sockets.send(
           socket,

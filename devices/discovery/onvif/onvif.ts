@@ -80,8 +80,7 @@ export const onvif: WireProtocol = {
   round: nth => [
     ...typed,
     untyped,
-    // Each form goes to both broadcast addresses, which take turns.
-    {...typed[Math.floor(nth / 2) % typed.length], broadcast: true},
+    {...typed[nth % typed.length], broadcast: true},
   ],
   unicast: typed,
   recognise(_, text) {
