@@ -147,7 +147,7 @@ export const en = {
   'changeNetwork.stopText.otherMake':
     'Devices found over SADP do not speak DVRIP. Change the address in the device’s web interface.',
   'changeNetwork.stopText.outOfReach':
-    'The phone cannot connect to {ip}. If that is on another subnet, give the phone a fixed address there in its Wi-Fi settings, then scan again.',
+    'The phone cannot connect to {ip}. If that is on another subnet, give the phone a static address there in its Wi-Fi settings, then scan again.',
   'changeNetwork.stopText.portClosed':
     'TCP port {detail} is closed, so no password was sent. Use the device’s web interface.',
   'changeNetwork.stopText.portInUse':
@@ -514,7 +514,7 @@ export const en = {
   'overview.site': 'Internet line',
   'overview.site.none': 'Not measured yet. Use Measure site, near the router.',
   'overview.title': 'Job',
-  'overview.upload': 'Upload need',
+  'overview.upload': 'Upload needed',
   'overview.upload.cloud':
     'Cloud recording. Cameras: {cameras}. Remote viewers: {viewers}.',
   'overview.upload.fail': 'Fail',
@@ -665,7 +665,7 @@ export const en = {
   'reportPreview.confirm.paper':
     'Whoever has not signed here gets a line to sign on paper.',
   'reportPreview.confirm.text':
-    'It gets its id and fingerprint, and can no longer be changed. A later edit makes a new revision.',
+    'It gets its number and fingerprint, and can no longer be changed. A later edit makes a new revision.',
   'reportPreview.confirm.title': 'Issue this document?',
   'reportPreview.drawing': 'Drawing the pages',
   'reportPreview.issue': 'Issue',
@@ -733,7 +733,7 @@ export const en = {
   'scanner.advice.otherSubnet':
     'It is outside the phone’s subnet, often on its factory address. Give the phone a static address in the device’s subnet, then change the device’s address.',
   'scanner.advice.probableDuplicate':
-    'Two devices seem to answer from this address, but not both gave a MAC. Unplug one and scan again to be sure.',
+    'Two devices seem to answer from this address, but at least one gave no MAC. Unplug one and scan again to be sure.',
   'scanner.again': 'Scan again',
   'scanner.changes.added': 'New',
   'scanner.changes.gone': 'Gone since the last scan',
@@ -915,7 +915,7 @@ export const en = {
   'signIn.failure.otherDevice':
     'A different device now answers at this address, so nothing was kept. Scan again.',
   'signIn.failure.refused':
-    'The device refused this login. Change it before you try again: a few wrong tries lock a camera for up to 30 minutes. Hikvision keeps separate ONVIF users.',
+    'The device refused this login. Correct it before you try again: a few wrong tries lock a camera for up to 30 minutes. Hikvision keeps separate ONVIF users.',
   'signIn.intro':
     'Enter the ONVIF login of {ip}. It is tried once, and kept on this phone only if it works.',
   'signIn.notSaved.text':
