@@ -75,18 +75,38 @@ export const useTranslate = (): Translate => {
   );
 };
 
+/** Only Russian has its own symbols for the units. */
+const russianUnits = {
+  Mbps: 'Мбит/с',
+  kbps: 'кбит/с',
+  ms: 'мс',
+  dBm: 'дБм',
+  kB: 'кБ',
+  MB: 'МБ',
+  GB: 'ГБ',
+  TB: 'ТБ',
+  m: 'м',
+  ft: 'фт',
+  '%': '%',
+};
+
+export type MeasuringUnit = keyof typeof russianUnits;
+
 /** `quantity(22.63, 'Mbps', 1)` gives "22.6 Mbps", left to right in any language. */
 export const useQuantity = () => {
   const intl = useIntl();
+  const russian = useLanguage() === 'ru';
   return useCallback(
-    (value: number, unit: string, decimals = 0) => {
+    (value: number, unit: MeasuringUnit, decimals = 0) => {
       const number = intl.formatNumber(value, {
         minimumFractionDigits: decimals,
         maximumFractionDigits: decimals,
       });
-      return leftToRight(unit ? `${number}\u00a0${unit}` : number);
+      return leftToRight(
+        `${number}\u00a0${russian ? russianUnits[unit] : unit}`,
+      );
     },
-    [intl],
+    [intl, russian],
   );
 };
 

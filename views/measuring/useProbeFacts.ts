@@ -1,5 +1,6 @@
 import type {Fact} from '../../components/Facts';
 import {useQuantity, useTranslate} from '../../helpers/locale';
+import type {MeasuringUnit} from '../../helpers/locale';
 import {measuring} from './messages';
 
 interface ProbeFigures {
@@ -11,7 +12,7 @@ interface ProbeFigures {
 /** As `useQuantity`, for a figure that may be missing. */
 export const useFigure = () => {
   const quantity = useQuantity();
-  return (value: number | undefined, unit: string, decimals = 0) =>
+  return (value: number | undefined, unit: MeasuringUnit, decimals = 0) =>
     value === undefined ? undefined : quantity(value, unit, decimals);
 };
 
