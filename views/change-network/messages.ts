@@ -90,7 +90,7 @@ export const messages = scopedMessages('changeNetwork', {
   'stopText.notOnWifi': 'Join the same Wi-Fi as the equipment.',
   'stop.outOfReach': 'The device is out of reach',
   'stopText.outOfReach':
-    'The phone cannot connect to {ip}. If that is on another subnet, give the phone a fixed address there in its Wi-Fi settings, then scan again.',
+    'The phone cannot connect to {ip}. If that is on another subnet, give the phone a static address there in its Wi-Fi settings, then scan again.',
   'stop.portClosed': 'DVRIP is not available',
   'stopText.portClosed':
     'TCP port {detail} is closed, so no password was sent. Use the device’s web interface.',

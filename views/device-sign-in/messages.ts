@@ -10,7 +10,7 @@ export const messages = scopedMessages('signIn', {
   saved: 'The saved password is filled in.',
   waiting: 'Asking the device',
   'failure.refused':
-    'The device refused this login. Change it before you try again: a few wrong tries lock a camera for up to 30 minutes. Hikvision keeps separate ONVIF users.',
+    'The device refused this login. Correct it before you try again: a few wrong tries lock a camera for up to 30 minutes. Hikvision keeps separate ONVIF users.',
   'failure.duplicateIp':
     'Another device has this address, so nothing was sent.',
   'failure.noService':

@@ -22,7 +22,7 @@ export const messages = scopedMessages('overview', {
   photos: '{count, plural, one {# photo} other {# photos}}',
   site: 'Internet line',
   'site.none': 'Not measured yet. Use Measure site, near the router.',
-  upload: 'Upload need',
+  upload: 'Upload needed',
   'upload.required': 'Required',
   'upload.measured': 'Measured',
   'upload.usable': 'Usable ({percent})',

@@ -8,6 +8,6 @@ export const messages = scopedMessages('reportPreview', {
   issue: 'Issue',
   'confirm.title': 'Issue this document?',
   'confirm.text':
-    'It gets its id and fingerprint, and can no longer be changed. A later edit makes a new revision.',
+    'It gets its number and fingerprint, and can no longer be changed. A later edit makes a new revision.',
   'confirm.paper': 'Whoever has not signed here gets a line to sign on paper.',
 });

@@ -126,7 +126,7 @@ export const messages = scopedMessages('scanner', {
   'advice.duplicate':
     'Another device has this address. Unplug one, give the other a free address, then scan again.',
   'advice.probableDuplicate':
-    'Two devices seem to answer from this address, but not both gave a MAC. Unplug one and scan again to be sure.',
+    'Two devices seem to answer from this address, but at least one gave no MAC. Unplug one and scan again to be sure.',
   'advice.notActivated':
     'It has no password yet. Open its web interface and set one.',
   'advice.noAddress':
