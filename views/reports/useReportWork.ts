@@ -1,4 +1,5 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
+import {useRunningWork} from '../../components/useRunningWork';
 import type {Work} from '../../reports';
 import {tidyUp} from '../../store/tidyUp';
 
@@ -6,17 +7,13 @@ import {tidyUp} from '../../store/tidyUp';
 export const useReportWork = () => {
   const [progress, setProgress] = useState<number>();
   const [error, setError] = useState<unknown>();
-  const running = useRef<AbortController>(undefined);
+  const running = useRunningWork();
   const ended = useRef<Promise<unknown>>(Promise.resolve());
-  const cancel = useCallback(() => running.current?.abort(), []);
-  useEffect(() => cancel, [cancel]);
 
   /** Resolves to undefined if the step failed or was stopped. */
   const run = useCallback(
     async <Result>(step: (work: Required<Work>) => Promise<Result>) => {
-      running.current?.abort();
-      const own = (running.current = new AbortController());
-      const {signal} = own;
+      const {signal} = running.replace();
       setError(undefined);
       setProgress(0);
       // A stopped step may still be writing a file that this one needs.
@@ -26,7 +23,7 @@ export const useReportWork = () => {
           onProgress: fraction => signal.aborted || setProgress(fraction),
         }),
       );
-      ended.current = tidyUp(result);
+      const own = (ended.current = tidyUp(result));
       try {
         return await result;
       } catch (thrown) {
@@ -34,13 +31,13 @@ export const useReportWork = () => {
           setError(thrown);
         }
       } finally {
-        if (running.current === own) {
+        if (ended.current === own) {
           setProgress(undefined);
         }
       }
     },
-    [],
+    [running],
   );
 
-  return {run, cancel, progress, error};
+  return {run, cancel: running.abort, progress, error};
 };
