@@ -24,7 +24,7 @@ export const LinkFacts: FC<{reading: LinkReading}> = ({reading}) => {
     [t(messages.sent), String(reading.sent)],
     [t(messages.answered), String(reading.answered)],
     [t(messages.signal), figure(reading.rssiDbm, 'dBm')],
-    [t(messages.channel), figure(reading.channel, '')],
+    [t(messages.channel), reading.channel?.toString()],
     [t(messages.linkRate), figure(reading.linkMbps, 'Mbps')],
     [t(measuring.at), shownMoment(reading.at)],
   ];
