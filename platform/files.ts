@@ -1,3 +1,6 @@
+/** `[start, end)` */
+export type ByteRange = [number, number];
+
 /** Paths are absolute and use `/`. A failure, a short write included, rejects. */
 export interface Files {
   /** Kept across updates and excluded from backups. Never store this prefix. */
@@ -11,8 +14,11 @@ export interface Files {
   writeText(path: string, text: string): Promise<void>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
-  /** Appends another file without its bytes passing through JavaScript. */
-  appendFile(path: string, source: string): Promise<void>;
+  /**
+   * Appends another file, or a range that lies within it, without its bytes
+   * passing through JavaScript.
+   */
+  appendFile(path: string, source: string, range?: ByteRange): Promise<void>;
   /** For both: `to` must not exist yet; its folder is made if missing. */
   copy(from: string, to: string): Promise<void>;
   move(from: string, to: string): Promise<void>;

@@ -142,6 +142,25 @@ test('a photo is read only at its two ends', async () => {
   ).toEqual([4096, 2]);
 });
 
+test('writing a record again reads none of its photos', async () => {
+  const {host, files, issue} = await deskFor();
+  const small = tinyJpeg(0);
+  await files.writeBytes(
+    '/job/photos/0.jpg',
+    Buffer.concat([small.slice(0, -2), Buffer.alloc(300_000), small.slice(-2)]),
+  );
+  await issue({watermark: true});
+  const read = jest.spyOn(files, 'readBytes');
+  await rewriteRecord(host, {
+    from: '/record.pdf',
+    path: '/clean.pdf',
+    watermark: false,
+  });
+  const parts = await Promise.all(read.mock.results.map(({value}) => value));
+  expect(Buffer.concat(parts).length).toBeLessThan(20_000);
+  expect((await verifyRecord(host, '/clean.pdf')).pagesCompared).toBe(true);
+});
+
 test.each([
   ['photoMissing', undefined],
   ['photoNotJpeg', Buffer.from('\x89PNG\r\n', 'latin1')],

@@ -1,8 +1,7 @@
-import type {Files} from '../platform/files';
+import type {ByteRange, Files} from '../platform/files';
 import {picturesOf} from './content/freeze';
 import {hashBytes} from './hashBytes';
 import {Pace} from './pace';
-import type {ByteRange} from './photos/jpeg';
 import {embeddedSize} from './photos/openPicture';
 import {render, type Printable} from './pdf/render';
 import {altered, readRecord} from './readRecord';

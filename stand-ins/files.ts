@@ -70,7 +70,8 @@ export const createMemoryFiles = (): MemoryFiles => {
       overwrite(path, new Uint8Array(utf8fromStringLoose(text))),
     writeBytes: async (path, bytes) => overwrite(path, new Uint8Array(bytes)),
     appendBytes: async (path, bytes) => append(path, new Uint8Array(bytes)),
-    appendFile: async (path, source) => append(path, contentOf(source)),
+    appendFile: async (path, source, range) =>
+      append(path, contentOf(source).subarray(...(range ?? []))),
     async copy(from, to) {
       refuseExisting(to);
       append(to, contentOf(from));

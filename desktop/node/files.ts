@@ -46,8 +46,11 @@ export const nodeFiles: Files = {
   writeText: write,
   writeBytes: write,
   appendBytes,
-  appendFile: async (path, source) =>
-    appendBytes(path, await fs.readFile(source)),
+  appendFile: async (path, source, range) =>
+    appendBytes(
+      path,
+      await (range ? readRange(source, ...range) : fs.readFile(source)),
+    ),
   async copy(from, to) {
     await makeFolderFor(to);
     await fs.copyFile(from, to, constants.COPYFILE_EXCL);

@@ -84,9 +84,15 @@ test('an append that iOS drops in silence rejects', async () => {
   await expect(files.appendFile(pdf, photo)).rejects.toThrow('4 bytes of 9');
 });
 
-test('reading a range leaves no file in the cache', async () => {
+test('reading or appending a range leaves no file in the cache', async () => {
   const files = createPhoneFiles();
   await files.writeText(`${files.dataDir}/b.jpg`, 'photo');
   await files.readBytes(`${files.dataDir}/b.jpg`, 1, 3);
+  await files.appendFile(
+    `${files.dataDir}/b.pdf`,
+    `${files.dataDir}/b.jpg`,
+    [1, 3],
+  );
+  expect(native.writeFile.mock.lastCall[1]).toBe('uri');
   expect(await files.list(files.cacheDir)).toEqual([]);
 });

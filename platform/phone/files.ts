@@ -2,7 +2,7 @@ import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {v4 as uuid} from 'uuid';
-import type {Files} from '../files';
+import type {ByteRange, Files} from '../files';
 import {fileUri} from './fileUri';
 
 const {fs, ios} = BlobUtil;
@@ -40,19 +40,26 @@ const readWhole = async (path: string) =>
   fromBase64(await fs.readFile(path, 'base64'));
 
 /** blob-util can cut a range only into another file. */
-const readRange = async (path: string, start: number, end: number) => {
-  const length = Math.min(end, await sizeOfExisting(path)) - start;
-  if (length <= 0) {
-    return new Uint8Array();
-  }
+const withPiece = async <Result>(
+  path: string,
+  [start, end]: ByteRange,
+  use: (piece: string) => Promise<Result>,
+) => {
   const piece = `${fs.dirs.CacheDir}/${uuid()}`;
   try {
-    await fs.slice(path, piece, start, start + length);
-    await expectSize(piece, length);
-    return await readWhole(piece);
+    await fs.slice(path, piece, start, end);
+    await expectSize(piece, end - start);
+    return await use(piece);
   } finally {
     await remove(piece);
   }
+};
+
+const readRange = async (path: string, start: number, end: number) => {
+  const stop = Math.min(end, await sizeOfExisting(path));
+  return stop > start
+    ? withPiece(path, [start, stop], readWhole)
+    : new Uint8Array();
 };
 
 export const createPhoneFiles = (): Files => {
@@ -82,6 +89,8 @@ export const createPhoneFiles = (): Files => {
     await fs.appendFile(path, content, encoding);
     await expectSize(path, before + length);
   };
+  const appendWhole = async (path: string, source: string) =>
+    append(path, source, 'uri', await sizeOfExisting(source));
   /** Android would overwrite the file, and iOS would refuse to. */
   const makeWayFor = async (path: string) => {
     await beforeWriting();
@@ -109,8 +118,10 @@ export const createPhoneFiles = (): Files => {
     },
     appendBytes: (path, bytes) =>
       append(path, toBase64(bytes), 'base64', bytes.length),
-    appendFile: async (path, source) =>
-      append(path, source, 'uri', await sizeOfExisting(source)),
+    appendFile: (path, source, range) =>
+      range
+        ? withPiece(source, range, piece => appendWhole(path, piece))
+        : appendWhole(path, source),
     async copy(from, to) {
       await makeWayFor(to);
       await fs.cp(from, to);

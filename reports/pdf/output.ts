@@ -54,15 +54,11 @@ export const writeWhole = async (
         ? pictureError('photoMissing', source, 'is missing')
         : pictureError('photoDamaged', source, 'changed after the draft');
     }
-    if (source.ranges) {
-      for (const [start, end] of source.ranges) {
-        await bytes(await files.readBytes(source.path, start, end));
-      }
-    } else {
-      await flush();
-      await files.appendFile(partial, source.path);
-      flushed = length += embeddedSize(source);
+    await flush();
+    for (const range of source.ranges ?? [undefined]) {
+      await files.appendFile(partial, source.path, range);
     }
+    flushed = length += embeddedSize(source);
   };
 
   try {

@@ -2,9 +2,8 @@
  * A record's PDF begins with its attachment, followed by its pictures. That
  * head has this form in every layout version, so it is read with no PDF parser.
  */
-import type {Files} from '../../platform/files';
+import type {ByteRange, Files} from '../../platform/files';
 import type {Picture} from '../content/schema';
-import type {ByteRange} from '../photos/jpeg';
 
 export type Stamp = 'None' | 'Watermark' | 'Draft';
 

@@ -1,7 +1,5 @@
+import type {ByteRange} from '../../platform/files';
 import {readExif} from './exif';
-
-/** `[start, end)` */
-export type ByteRange = [number, number];
 
 const marker = {
   baseline: 0xc0,

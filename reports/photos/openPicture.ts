@@ -1,9 +1,9 @@
 import {concatBytes} from '@noble/hashes/utils.js';
-import type {Files} from '../../platform/files';
+import type {ByteRange, Files} from '../../platform/files';
 import type {Picture} from '../content/schema';
 import {hashBytes} from '../hashBytes';
 import {ReportError} from '../reportError';
-import {isJpeg, readJpeg, type ByteRange, type JpegLayout} from './jpeg';
+import {isJpeg, readJpeg, type JpegLayout} from './jpeg';
 
 /** Where the bytes to embed lie. */
 export interface PictureSource {

@@ -37,6 +37,17 @@ export const testFilesContract = (setUp: () => [Files, string]) => {
     );
   });
 
+  test('a range of one file is appended to another', async () => {
+    const [files, folder] = setUp();
+    const [path, source] = [`${folder}/out`, `${folder}/source`];
+    await files.writeBytes(source, bytes(1, 2, 3, 4, 5));
+    await files.appendFile(path, source, [3, 5]);
+    await files.appendFile(path, source, [0, 2]);
+
+    expect(await files.readBytes(path)).toEqual(bytes(4, 5, 1, 2));
+    expect(await files.size(source)).toBe(5);
+  });
+
   test('copy and move never overwrite', async () => {
     const [files, folder] = setUp();
     await files.writeText(`${folder}/one`, '1');
