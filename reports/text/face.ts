@@ -1,7 +1,11 @@
-import type {Font, Glyph, GlyphRun} from 'fontkit';
+import type {Font, Glyph} from 'fontkit';
 import type {EmbeddedFont} from 'pdfkit';
 import {isCombining} from './characters';
+import type {Script} from './fontTables';
 import {pathOf} from './glyphPath';
+import {readKerning} from './kerning';
+import {plainArabic, plainArabicShaper, type Run} from './plainArabic';
+import {remembered} from './remembered';
 
 /** A piece of text in one face and direction. Lengths are in thousandths of an em. */
 export interface Shaped {
@@ -20,19 +24,6 @@ const space = 0x20;
 const plainLetters = /^[ -\u024f\u0400-\u0482\u2010-\u2027\ufffd]*$/;
 const digit = /\d/;
 
-const remembered = <Key, Value>(
-  memo: Map<Key, Value>,
-  key: Key,
-  make: () => Value,
-) => {
-  let value = memo.get(key);
-  if (value === undefined) {
-    value = make();
-    memo.set(key, value);
-  }
-  return value;
-};
-
 /** Vowel marks as text would break a word apart for search and copy. */
 const isDrawnAsPath = ({codePoints}: Glyph) =>
   codePoints.every(code => isCombining(String.fromCharCode(code)));
@@ -40,15 +31,25 @@ const isDrawnAsPath = ({codePoints}: Glyph) =>
 /** One font within one document. All four have 1,000 units to the em. */
 export class Face {
   private readonly words = new Map<string, Shaped>();
-  private readonly letters = new Map<string, {code: string; width: number}>();
-  private readonly kerning = new Map<string, number>();
+  private readonly letters = new Map<
+    string,
+    {id: number; code: string; width: number}
+  >();
+  private readonly kerns = new Map<string, number>();
+  private readonly codes = new Map<Glyph, string>();
   private readonly paths = new Map<number, string>();
+  private readonly kerning;
+  private readonly shapePlainArabic;
 
   constructor(
     private readonly font: Font,
-    private readonly script: 'arab' | 'latn',
+    private readonly script: Script,
     readonly embedded: EmbeddedFont,
-  ) {}
+  ) {
+    this.kerning = readKerning(font, script);
+    this.shapePlainArabic =
+      script === 'arab' ? plainArabicShaper(font, this.kerning) : undefined;
+  }
 
   get isUsed() {
     return this.embedded.widths.length > 1;
@@ -65,13 +66,13 @@ export class Face {
     return remembered(this.words, (rightToLeft ? '<' : '>') + text, () =>
       this.script === 'latn' && !rightToLeft && plainLetters.test(text)
         ? this.spell(text)
-        : this.encode(this.layout(text, rightToLeft), isDrawnAsPath),
+        : this.encode(text, rightToLeft, false),
     );
   }
 
   /** Wholly as paths, which search and copy pass over. */
   trace(text: string, rightToLeft: boolean): Shaped {
-    return this.encode(this.layout(text, rightToLeft), () => true);
+    return this.encode(text, rightToLeft, true);
   }
 
   /** Serials never repeat but their letters do, so this is far quicker than `layout`. */
@@ -89,29 +90,36 @@ export class Face {
   private letter(char: string) {
     return remembered(this.letters, char, () => {
       const glyph = this.font.glyphForCodePoint(char.charCodeAt(0));
-      return {code: this.embed(glyph, false), width: glyph.advanceWidth};
+      return {
+        id: glyph.id,
+        code: this.embed(glyph, false),
+        width: glyph.advanceWidth,
+      };
     });
   }
 
   /** Digits are left unkerned, so that they line up down a column. */
   private kern(pair: string) {
-    return remembered(this.kerning, pair, () =>
+    return remembered(this.kerns, pair, () =>
       digit.test(pair)
         ? 0
-        : this.layout(pair, false).advanceWidth -
-          this.letter(pair[0]).width -
-          this.letter(pair[1]).width,
+        : this.kerning(this.letter(pair[0]).id, this.letter(pair[1]).id)
+            .advance,
     );
   }
 
-  private layout(text: string, rightToLeft: boolean) {
+  private layout(text: string, rightToLeft: boolean): Run {
+    if (this.shapePlainArabic && rightToLeft && plainArabic.test(text)) {
+      return this.shapePlainArabic(text);
+    }
     // With no Latin ligatures, every reader finds "fi" in a serial or a name.
     const features = {liga: this.script === 'arab'};
     const direction = rightToLeft ? 'rtl' : 'ltr';
     return this.font.layout(text, features, this.script, null, direction);
   }
 
-  private encode(run: GlyphRun, asPath: (glyph: Glyph) => boolean): Shaped {
+  private encode(text: string, rightToLeft: boolean, traced: boolean): Shaped {
+    const run = this.layout(text, rightToLeft);
     const shaped = {face: this, width: 0, show: '', outlines: ''};
     let drawnTo = 0;
     const moveTo = (x: number) => {
@@ -120,11 +128,15 @@ export class Face {
     run.glyphs.forEach((glyph, index) => {
       const {xAdvance, xOffset, yOffset} = run.positions[index];
       const x = shaped.width + xOffset;
-      if (asPath(glyph)) {
+      if (traced || isDrawnAsPath(glyph)) {
         const path = remembered(this.paths, glyph.id, () => pathOf(glyph));
         shaped.outlines += `q 1 0 0 1 ${x} ${yOffset} cm ${path} Q `;
       } else if (xAdvance > 0 || glyph.codePoints[0] !== space) {
-        const code = `<${this.embed(glyph, run.direction === 'rtl')}>`;
+        const code = remembered(
+          this.codes,
+          glyph,
+          () => `<${this.embed(glyph, rightToLeft)}>`,
+        );
         moveTo(x);
         shaped.show +=
           yOffset === 0 ? code : `]TJ ${yOffset / 1000} Ts[${code}]TJ 0 Ts[`;

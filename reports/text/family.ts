@@ -5,6 +5,7 @@ import type {PDFDocument} from 'pdfkit';
 import type {FontFace, FontLoader} from '../../platform/fonts';
 import {arabicScript} from './characters';
 import {Face} from './face';
+import type {Script} from './fontTables';
 
 // All that the reports need of fontkit, so a bundler may give them its bare core.
 registerFormat(TTFFont);
@@ -23,7 +24,7 @@ export const loadFamilies = async (
   loadFont: FontLoader,
   withArabic: boolean,
 ): Promise<Families> => {
-  const open = async (name: FontFace, script: 'arab' | 'latn') => {
+  const open = async (name: FontFace, script: Script) => {
     const font = create(await loadFont(name)) as Font;
     return new Face(font, script, doc.font(font)._font);
   };
