@@ -13,7 +13,7 @@ declare module 'pdfkit' {
     id: number;
     data: Dictionary;
     offset: number;
-    end(stream?: string): void;
+    end(stream?: Uint8Array): void;
   }
 
   export interface EmbeddedFont {
@@ -54,7 +54,7 @@ declare module 'pdfkit' {
     ref(data?: Dictionary): PDFReference;
     font(font: Font): this;
     addPage(): this;
-    addContent(operators: string): this;
+    addContent(operators: Uint8Array): this;
     addNamedEmbeddedFile(name: string, file: PDFReference): void;
     flushPages(): void;
     end(): void;

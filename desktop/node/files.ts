@@ -1,74 +1,84 @@
+import {concatBytes} from '@noble/hashes/utils.js';
 import {createHash} from 'node:crypto';
-import {constants, createReadStream} from 'node:fs';
-import * as fs from 'node:fs/promises';
+import * as fs from 'node:fs';
 import {tmpdir} from 'node:os';
 import {dirname, join} from 'node:path';
-import {buffer} from 'node:stream/consumers';
 import {pathToFileURL} from 'node:url';
 import type {Files} from '../../platform/files';
 
 const makeFolderFor = (path: string) =>
-  fs.mkdir(dirname(path), {recursive: true});
-
-const ignoreMissing = (error: NodeJS.ErrnoException) => {
-  if (error.code !== 'ENOENT') {
-    throw error;
-  }
-  return undefined;
-};
-
-const size = async (path: string) =>
-  (await fs.stat(path).catch(ignoreMissing))?.size;
+  fs.mkdirSync(dirname(path), {recursive: true});
 
 const write = async (path: string, content: string | Uint8Array) => {
-  await makeFolderFor(path);
-  await fs.writeFile(path, content);
+  makeFolderFor(path);
+  fs.writeFileSync(path, content);
 };
 
 const appendBytes = async (path: string, bytes: Uint8Array) => {
-  await makeFolderFor(path);
-  await fs.appendFile(path, bytes);
+  makeFolderFor(path);
+  fs.appendFileSync(path, bytes);
 };
 
-const readRange = async (path: string, start: number, end: number) =>
-  end > start
-    ? buffer(createReadStream(path, {start, end: end - 1}))
-    : new Uint8Array();
+const scratch = new Uint8Array(1 << 20);
 
-/** The command line keeps no state, so both folders are temporary ones. */
+/** `[start, end)` of a file in pieces, each of which the next overwrites. */
+function* piecesOf(path: string, start = 0, end = Infinity) {
+  const file = fs.openSync(path, 'r');
+  try {
+    for (let at = start, length = 1; at < end && length > 0; at += length) {
+      length = fs.readSync(
+        file,
+        scratch,
+        0,
+        Math.min(scratch.length, end - at),
+        at,
+      );
+      yield scratch.subarray(0, length);
+    }
+  } finally {
+    fs.closeSync(file);
+  }
+}
+
+/**
+ * The command line keeps no state, so both folders are temporary ones. It has
+ * nothing else to do while it waits, so it uses the quicker, blocking calls.
+ */
 export const nodeFiles: Files = {
   dataDir: join(tmpdir(), 'camera-survey', 'data'),
   cacheDir: join(tmpdir(), 'camera-survey', 'cache'),
-  readText: path => fs.readFile(path, 'utf8'),
-  // Copied, since a Buffer's `slice` and `toString` differ from a Uint8Array's.
-  readBytes: async (path, start = 0, end = Infinity) =>
-    new Uint8Array(await readRange(path, start, end)),
+  readText: async path => fs.readFileSync(path, 'utf8'),
+  readBytes: async (path, start, end) =>
+    concatBytes(
+      ...Array.from(piecesOf(path, start, end), piece => piece.slice()),
+    ),
   writeText: write,
   writeBytes: write,
   appendBytes,
-  appendFile: async (path, source, range) =>
-    appendBytes(
-      path,
-      await (range ? readRange(source, ...range) : fs.readFile(source)),
-    ),
+  async appendFile(path, source, range) {
+    makeFolderFor(path);
+    for (const piece of piecesOf(source, range?.[0], range?.[1])) {
+      fs.appendFileSync(path, piece);
+    }
+  },
   async copy(from, to) {
-    await makeFolderFor(to);
-    await fs.copyFile(from, to, constants.COPYFILE_EXCL);
+    makeFolderFor(to);
+    fs.copyFileSync(from, to, fs.constants.COPYFILE_EXCL);
   },
   async move(from, to) {
-    if ((await size(to)) !== undefined) {
+    if (fs.existsSync(to)) {
       throw new Error(`${to} already exists`);
     }
-    await makeFolderFor(to);
-    await fs.rename(from, to);
+    makeFolderFor(to);
+    fs.renameSync(from, to);
   },
-  remove: path => fs.rm(path, {recursive: true, force: true}),
-  list: async folder => (await fs.readdir(folder).catch(ignoreMissing)) ?? [],
-  size,
+  remove: async path => fs.rmSync(path, {recursive: true, force: true}),
+  list: async folder => (fs.existsSync(folder) ? fs.readdirSync(folder) : []),
+  size: async path => fs.statSync(path, {throwIfNoEntry: false})?.size,
   async sha256(path) {
     const hash = createHash('sha256');
-    for await (const chunk of createReadStream(path)) {
-      hash.update(chunk);
+    for (const piece of piecesOf(path)) {
+      hash.update(piece);
     }
     return hash.digest('hex');
   },

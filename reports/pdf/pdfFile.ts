@@ -1,3 +1,4 @@
+import {utf8fromString} from '@exodus/bytes/utf8.js';
 import {PDFDocument, type PDFReference} from 'pdfkit';
 import {productName} from '../wording';
 import type {Frozen} from '../content/freeze';
@@ -16,6 +17,9 @@ const attachmentName = 'record.json';
 
 /** pdfkit writes a plain string as a name, and only a String object as text. */
 const pdfText = (text: string): unknown => Object(text);
+
+/** Given text, pdfkit would convert it a character at a time. */
+const bytesOf = (canvas: Canvas) => utf8fromString(`${canvas.operators}\n`);
 
 const plainTitle = (title: string) =>
   title.replace(directionMarks, '').replace(/[^ -\ufffd]/g, ' ');
@@ -101,7 +105,7 @@ export class PdfFile {
   /** Its margins are drawn at the end, once the pages can be counted. */
   async addPage(body: Canvas) {
     const {doc} = this;
-    doc.addPage().addContent(body.operators);
+    doc.addPage().addContent(bytesOf(body));
     const {dictionary, resources, content} = doc.page;
     const margins = doc.ref();
     this.margins.push(margins);
@@ -118,7 +122,7 @@ export class PdfFile {
   }
 
   async addMargins(pageIndex: number, margins: Canvas) {
-    this.margins[pageIndex].end(margins.operators);
+    this.margins[pageIndex].end(bytesOf(margins));
     await this.drain();
   }
 

@@ -42,6 +42,24 @@ const readsRightToLeft = (text: string, byDefault: boolean) => {
   );
 };
 
+/** Letters of one direction, and the spaces between them, always share a level. */
+const evenRun = /[\u0621-\u064a](?: *[\u0621-\u064a])*|[a-z]+|[^]/gi;
+
+/** The algorithm sees one character of each run, which is far less work. */
+const levelsOf = (text: string, rightToLeft: boolean) => {
+  const runs = text.match(evenRun) ?? [];
+  const resolved = bidi.getEmbeddingLevels(
+    runs.map(run => run[0]).join(''),
+    rightToLeft ? 'rtl' : 'ltr',
+  );
+  const levels = new Uint8Array(text.length);
+  let at = 0;
+  runs.forEach((run, index) =>
+    levels.fill(resolved.levels[index], at, (at += run.length)),
+  );
+  return levels;
+};
+
 export const direct = (
   paragraph: string,
   inArabicReport: boolean,
@@ -55,7 +73,7 @@ export const direct = (
   const shown = replaceValues(paragraph, found =>
     'a'.repeat(found.length),
   ).replace(/[،؛]/g, 'ع');
-  const {levels} = bidi.getEmbeddingLevels(shown, rightToLeft ? 'rtl' : 'ltr');
+  const levels = levelsOf(shown, rightToLeft);
   const text = replaceValues(paragraph, found =>
     found.replace(/ /g, noBreakSpace),
   ).replace(/[()[\]{}<>«»‹›≤≥]/g, (bracket, at: number) =>
