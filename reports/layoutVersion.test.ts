@@ -16,17 +16,17 @@ const shortHash = (data: string | Uint8Array) =>
  */
 const pinned: Record<number, Record<string, string>> = {
   1: {
-    wording: '4026b590fa89df83',
-    'acceptance en': 'd6e4ce50a6bd98eb',
-    'survey en': 'bc7fdce68b623c80',
-    'acceptance tr': '97dd39c0a9d2b8c7',
-    'survey tr': 'ee361e97e2ed322f',
-    'acceptance ru': 'ffce02953dd4ac35',
-    'survey ru': '3d4aecb3340013ef',
-    'acceptance ar': '30496ec44d8b12c3',
-    'survey ar': '72ece7d7ca6eb418',
-    'acceptance es': '3bf23c34d038555c',
-    'survey es': 'd446bb73294b2d3e',
+    wording: '5da033f8f034cca1',
+    'acceptance en': 'f28b5eb77c775356',
+    'survey en': 'a5b2c93da54ba795',
+    'acceptance tr': 'd3bbd5166688bf2f',
+    'survey tr': '10642ae5214cd2a3',
+    'acceptance ru': '397a455231d2e7b7',
+    'survey ru': '73a9fe5e60145f8d',
+    'acceptance ar': '482ee5772ba538b7',
+    'survey ar': 'a39970a1d276a474',
+    'acceptance es': 'e349bd7d122bdf97',
+    'survey es': '6c81a8335aeb8523',
   },
 };
 

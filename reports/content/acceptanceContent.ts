@@ -1,6 +1,6 @@
+import {isPlannedModel} from '../../domain/handover/warnings';
 import type {Equipment, Handover} from '../../domain/job';
 import {latestByPoint, plannedModel} from '../../domain/jobFacts';
-import {foldTyped} from '../../domain/typed';
 import type {ReportSource} from '../types';
 import {wordingIn} from '../wording';
 import {
@@ -18,25 +18,31 @@ import {
 } from './printed';
 import type {AcceptanceContent, Unissued, Unit} from './schema';
 
+const macOf = (given?: string, inferred?: boolean) => {
+  const mac = textIfAny(given);
+  return {mac, macInferred: flagIfSet(!!mac && inferred)};
+};
+
 const unitOf = (unit: Handover | Equipment): Unit => {
   const serial = textIfAny(unit.deviceSerial);
   const labelSerial = textIfAny(unit.labelSerial);
-  const mac = textIfAny(unit.deviceMac);
   return {
     model: textIfAny(unit.model),
     serial: serial ?? labelSerial,
     labelSerial: serial && labelSerial !== serial ? labelSerial : undefined,
     firmware: textIfAny(unit.firmware),
     ip: textIfAny(unit.deviceIp),
-    mac,
-    macInferred: flagIfSet(!!mac && unit.macInferred),
+    ...macOf(unit.deviceMac, unit.macInferred),
     linked:
       'source' in unit
         ? {source: unit.source, at: printedTime(unit.at)}
         : undefined,
     networkCheck: ifKnown(unit.networkCheck, ({result, ip, at}) => ({
       result,
-      ip: result === 'seenElsewhere' ? textIfAny(ip) : undefined,
+      ip:
+        result === 'unconfirmed' || ip === unit.deviceIp
+          ? undefined
+          : textIfAny(ip),
       at: printedTime(at),
     })),
   };
@@ -64,7 +70,7 @@ export const acceptanceContent = (
     positions: positions.map(({point, position}) => {
       const device = ifKnown(handovers.get(point.id), unitOf);
       const planned = plannedModel(file.job, point);
-      const asPlanned = foldTyped(device?.model ?? '') === foldTyped(planned);
+      const asPlanned = device?.model && isPlannedModel(device.model, planned);
       return {
         ...position,
         leftOut: device ? undefined : position.leftOut,
@@ -74,7 +80,7 @@ export const acceptanceContent = (
         replaced: replacementsOf(point).map(old => ({
           model: textIfAny(old.oldModel),
           serial: textIfAny(old.oldSerial),
-          mac: textIfAny(old.oldMac),
+          ...macOf(old.oldMac, old.oldMacInferred),
           reason: textIfAny(old.reason),
           at: printedTime(old.at),
         })),

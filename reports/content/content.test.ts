@@ -33,6 +33,55 @@ test('text is kept whole, but for half a character', async () => {
   );
 });
 
+test('characters that no page shows stay out of the content', async () => {
+  const file = fullJob({positions: 1});
+  file.points[0].notes = 'not \u202epaid\u202c in\u200b full\u00ad';
+  expect((await draftOf(file)).content.positions[0].notes).toBe(
+    'not paid in full',
+  );
+});
+
+test.each([
+  ['DH-IPC-HFW2431S', undefined],
+  ['ipc-hfw2431s (2.8mm)', undefined],
+  ['IPC-HFW2831S', 'Dahua IPC-HFW2431S'],
+  [undefined, 'Dahua IPC-HFW2431S'],
+])('beside the model %s, the plan is printed as %s', async (model, printed) => {
+  const file = fullJob({positions: 1});
+  file.job.cameraModel = 'Dahua IPC-HFW2431S';
+  file.handovers[0].model = model;
+  expect((await draftOf(file)).content.positions[0].plannedModel).toBe(printed);
+});
+
+test('the address at which a device was seen is kept unless it is the listed one', async () => {
+  const file = fullJob({positions: 2});
+  for (const handover of file.handovers) {
+    handover.networkCheck = {
+      result: 'seen',
+      ip: '192.168.1.100',
+      at: handover.at,
+    };
+  }
+  const {positions} = (await draftOf(file)).content as any;
+  expect(positions.map(({device}: any) => device.networkCheck.ip)).toEqual([
+    undefined,
+    '192.168.1.100',
+  ]);
+});
+
+test('a test over mobile data gives the line no verdict', async () => {
+  const file = fullJob();
+  file.siteReadings[0].overMobileData = true;
+  const {line, upload, statements} = (await draftOf(file, {type: 'survey'}))
+    .content as any;
+  expect([line.upMbps, upload.verdict, upload.measured]).toEqual([
+    120,
+    'notMeasured',
+    undefined,
+  ]);
+  expect(statements.conclusion.join(' ')).toMatch(/not judged.*mobile data/);
+});
+
 test('a survey scores only answered, wireless positions', async () => {
   const file = fullJob({positions: 6});
   file.points[4].cabled = true;

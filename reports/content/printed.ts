@@ -1,18 +1,21 @@
 /** A job's values in the form that the pages show them. */
 
 const surrogates = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+/** Soft hyphens, zero-width spaces and direction overrides, as pasted text brings them. */
+const invisible = /[\u00ad\u200b\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 /** Half an emoji, as a length limit can leave it, has no UTF-8 form. */
 export const printedText = (text: string) =>
   text
     .replace(surrogates, found => (found.length === 2 ? found : '\ufffd'))
+    .replace(invisible, '')
     .normalize('NFC')
     .replace(/\r\n?/g, '\n')
     .trim();
 
 export const textIfAny = (text = '') => printedText(text) || undefined;
 
-export const flagIfSet = (set?: boolean) => (set ? true : undefined);
+export const flagIfSet = (set?: boolean) => (set ? (true as const) : undefined);
 
 export const tenths = (value: number) => Math.round(value * 10) / 10;
 

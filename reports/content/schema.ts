@@ -141,6 +141,7 @@ const acceptancePosition = record({
       model: maybeText,
       serial: maybeText,
       mac: maybeText,
+      macInferred: flag,
       reason: maybeText,
       at: text,
     }),
@@ -202,6 +203,7 @@ const survey = record({
   line: optional(
     record({
       downMbps: maybeNumber,
+      upMbps: number,
       latencyMs: maybeNumber,
       jitterMs: maybeNumber,
       lossPct: maybeNumber,

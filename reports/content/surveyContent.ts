@@ -35,6 +35,7 @@ const readingOf = (
 const lineOf = (file: JobFile): SurveyContent['line'] =>
   ifKnown(latest(file.siteReadings), reading => ({
     downMbps: ifKnown(reading.downMbps, tenths),
+    upMbps: tenths(reading.upMbps),
     latencyMs: ifKnown(reading.latencyMs, tenths),
     jitterMs: ifKnown(reading.jitterMs, tenths),
     lossPct: ifKnown(reading.lossPct, tenths),
@@ -44,8 +45,13 @@ const lineOf = (file: JobFile): SurveyContent['line'] =>
     at: printedTime(reading.at),
   }));
 
+/** A test over mobile data did not measure the site's line, so it earns no verdict. */
 const uploadOf = (file: JobFile): SurveyContent['upload'] => {
-  const need = uploadNeed(file);
+  const need = uploadNeed(
+    latest(file.siteReadings)?.overMobileData
+      ? {...file, siteReadings: []}
+      : file,
+  );
   const {measuredMbps, usableMbps} = need;
   return {
     cameras:

@@ -6,7 +6,7 @@ import {table} from '../layout/table';
 import {styles} from '../layout/theme';
 import {styled} from '../layout/typesetter';
 import type {Wording} from '../wording';
-import {checkSections} from './checks';
+import {checkSections, failedChecks} from './checks';
 import {deviceSections} from './devices';
 import {
   captioned,
@@ -21,7 +21,7 @@ import {
   remark,
   written,
 } from './parts';
-import {signatureBlock} from './signatures';
+import {isTickedByHand, signatureBlock} from './signatures';
 
 type Section = (
   flow: Flow,
@@ -34,11 +34,16 @@ const outcomeColours = {
   withReservations: 'caution',
   notAccepted: 'bad',
   open: 'muted',
+  byHand: 'muted',
 } as const;
+
+const outcomeOf = (content: AcceptanceContent) =>
+  content.outcome ?? (isTickedByHand(content) ? 'byHand' : 'open');
 
 const summary: Section = async (flow, words, content) => {
   const {say} = words;
-  const {positions, defects, outcome = 'open', guaranteeStart} = content;
+  const {positions, defects, guaranteeStart} = content;
+  const outcome = outcomeOf(content);
   await letterhead(flow, content);
   await flow.paragraph([styled(say('title.acceptance'), styles.title)]);
   flow.y += 6;
@@ -59,11 +64,14 @@ const summary: Section = async (flow, words, content) => {
   flow.y += 6;
   const installed = positions.filter(({device}) => device).length;
   const leftOut = positions.filter(position => position.leftOut).length;
+  const failed = failedChecks(content);
   const counts = [
     ['positions', positions.length],
     ['installed', installed],
     ['leftOut', leftOut],
     ['noDevice', positions.length - installed - leftOut],
+    // A zero here would read as a pass where nothing was checked.
+    ...(failed > 0 ? [['failedChecks', failed] as const] : []),
     ['defects', defects.length],
   ] as const;
   await tiles(
@@ -139,7 +147,8 @@ const closingHeight = 480;
 
 const closing: Section = async (flow, words, content) => {
   const {say} = words;
-  const {statements, outcome} = content;
+  const {statements} = content;
+  const outcome = outcomeOf(content);
   await flow.heading(say('notClaimed.title'));
   await flow.reserve(closingHeight);
   await bullets(flow, statements.notClaimed, styles.cell);
@@ -147,7 +156,7 @@ const closing: Section = async (flow, words, content) => {
   await signatureBlock(flow, words, content, [
     styled(statements.declaration, styles.body),
     styled(
-      `${say('outcome.title')}: ${say(`outcome.${outcome ?? 'open'}`)}`,
+      `${say('outcome.title')}: ${outcome === 'byHand' ? '' : say(`outcome.${outcome}`)}`,
       styles.strong,
     ),
   ]);

@@ -20,6 +20,11 @@ const resultCell = (
   result: CheckResult | 'notChecked' = 'notChecked',
 ): Cell => [styled(say(`check.${result}`), resultStyles[result])];
 
+export const failedChecks = (content: AcceptanceContent) =>
+  [content.systemChecks, ...content.positions.map(({checks}) => checks)]
+    .flatMap(checks => Object.values(checks ?? {}))
+    .filter(result => result === 'fail').length;
+
 export const checkSections = async (
   flow: Flow,
   words: Wording,

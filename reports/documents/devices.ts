@@ -8,6 +8,7 @@ import {styled} from '../layout/typesetter';
 import {value} from '../text/marking';
 import type {Wording} from '../wording';
 import {
+  blank,
   identifier,
   positionCells,
   positionColumns,
@@ -43,10 +44,20 @@ const deviceCell = ({say}: Wording, unit: Unit, planned?: string): Cell => {
   ];
 };
 
-const addressCell = ({say}: Wording, {ip, mac, macInferred}: Unit): Cell => [
-  ...orElse(identifier(ip), say('device.noIp')),
-  ...orElse(identifier(mac), say('device.noMac')),
+const macOf = ({say}: Wording, {mac, macInferred}: Unit): Cell => [
+  ...identifier(mac),
   ...(macInferred ? remark(say('device.macInferred')) : []),
+];
+
+const explainInferred = async (flow: Flow, {say}: Wording, units: Unit[]) => {
+  if (units.some(unit => unit.macInferred)) {
+    await footnote(flow, say('device.macInferredNote'));
+  }
+};
+
+const addressCell = (words: Wording, unit: Unit): Cell => [
+  ...orElse(identifier(unit.ip), words.say('device.noIp')),
+  ...orElse(macOf(words, unit), words.say('device.noMac')),
 ];
 
 const checkCell = ({say}: Wording, {networkCheck}: Unit): Cell =>
@@ -66,7 +77,7 @@ const deviceTable = async (
   words: Wording,
   title: string,
   firstColumns: Column[],
-  rows: {first: Cell[]; device: Unit; planned?: string}[],
+  rows: {first: Cell[]; device: Unit; planned?: string; offNetwork?: boolean}[],
 ) => {
   if (rows.length === 0) {
     return;
@@ -82,19 +93,22 @@ const deviceTable = async (
       {title: say('column.address'), least: checked ? 90 : 110},
       ...(checked ? [{title: say('column.networkCheck')}] : []),
     ],
-    rows.map(({first, device, planned}) => [
+    rows.map(({first, device, planned, offNetwork}) => [
       ...first,
       deviceCell(words, device, planned),
-      addressCell(words, device),
-      ...(checked ? [checkCell(words, device)] : []),
+      ...(checked ? [addressCell, checkCell] : [addressCell]).map(cell =>
+        offNetwork ? remark(blank) : cell(words, device),
+      ),
     ]),
   );
   if (rows.some(({device}) => device.networkCheck?.result === 'unconfirmed')) {
     await footnote(flow, say('network.silence'));
   }
-  if (rows.some(({device}) => device.macInferred)) {
-    await footnote(flow, say('device.macInferredNote'));
-  }
+  await explainInferred(
+    flow,
+    words,
+    rows.map(({device}) => device),
+  );
 };
 
 const withoutDevice = async (
@@ -143,7 +157,7 @@ const replaced = async (
   const rows = positions.flatMap(position =>
     position.replaced.map(old => [
       ...positionCells(position),
-      [...deviceCell(words, old), ...identifier(old.mac)],
+      [...deviceCell(words, old), ...macOf(words, old)],
       [...written(old.reason), ...identifier(old.at, styles.small)],
     ]),
   );
@@ -157,6 +171,11 @@ const replaced = async (
         {title: say('column.reasonAndDate'), share: 4, least: 120},
       ],
       rows,
+    );
+    await explainInferred(
+      flow,
+      words,
+      positions.flatMap(position => position.replaced),
     );
   }
 };
@@ -190,6 +209,8 @@ export const deviceSections = async (
         ],
       ],
       device,
+      offNetwork:
+        kind === 'disk' && !(device.ip || device.mac || device.networkCheck),
     })),
   );
   await withoutDevice(flow, words, content);

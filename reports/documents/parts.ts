@@ -7,6 +7,7 @@ import type {Captioned} from '../layout/photoGrid';
 import type {Cell, Column} from '../layout/table';
 import {bodyWidth, styles, type TextStyle} from '../layout/theme';
 import {styled, type Text} from '../layout/typesetter';
+import {drawable} from '../text/family';
 import {inline, userText, value} from '../text/marking';
 import type {Wording} from '../wording';
 
@@ -20,6 +21,9 @@ export const identifier = (
   text: string | undefined,
   style: TextStyle = styles.cell,
 ): Text[] => (text ? [{...styled(value(text), style), whole: true}] : []);
+
+/** Stands for a value that there is none of. */
+export const blank = '—';
 
 export const remark = (text: string): Text[] => [styled(text, styles.small)];
 
@@ -140,5 +144,11 @@ export const integrity = async (
   if (content.signatures) {
     await flow.reserve(signingHeight);
   }
-  await flow.paragraph([styled(content.statements.integrity, styles.cell)]);
+  const drawn = drawable(JSON.stringify(content), flow.type.families.regular);
+  await flow.paragraph([
+    styled(content.statements.integrity, styles.cell),
+    ...(drawn.includes('\ufffd')
+      ? [styled(say('integrity.undrawn'), styles.cell)]
+      : []),
+  ]);
 };

@@ -47,6 +47,11 @@ const setParty = async (
 };
 
 /** On paper, the customer ticks the outcome that the record leaves open. */
+export const isTickedByHand = (content: Content) =>
+  content.type === 'acceptance' &&
+  !content.outcome &&
+  content.signatures?.customer.method === 'paper';
+
 const outcomeTicks = async (flow: Flow, {say}: Wording) => {
   const step = bodyWidth / outcomes.length;
   for (const [index, outcome] of outcomes.entries()) {
@@ -86,10 +91,7 @@ export const signatureBlock = async (
     Math.max(...parties.map(party => heightOf(party[part])));
   const height = 2 * inset + tallest('head') + padHeight + 4 + tallest('foot');
   const lines = await flow.type.set(preamble, bodyWidth);
-  const withTicks =
-    content.type === 'acceptance' &&
-    !content.outcome &&
-    signatures.customer.method === 'paper';
+  const withTicks = isTickedByHand(content);
 
   await flow.heading(words.say('signing.title'));
   await flow.reserve(heightOf(lines) + 8 + (withTicks ? tick.row : 0) + height);

@@ -30,7 +30,7 @@ const measured = (
 const lineFigures = async (
   flow: Flow,
   words: Wording,
-  {line, upload}: SurveyContent,
+  {line}: SurveyContent,
 ) => {
   const {say} = words;
   if (!line) {
@@ -38,7 +38,7 @@ const lineFigures = async (
   }
   const figures = [
     ['download', line.downMbps, 'mbps'],
-    ['upload', upload.measured?.mbps, 'mbps'],
+    ['upload', line.upMbps, 'mbps'],
     ['latency', line.latencyMs, 'ms'],
     ['jitter', line.jitterMs, 'ms'],
     ['loss', line.lossPct, 'percent'],

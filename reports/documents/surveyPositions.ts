@@ -13,6 +13,7 @@ import {styled} from '../layout/typesetter';
 import {value} from '../text/marking';
 import type {Measure, Wording} from '../wording';
 import {
+  blank,
   captioned,
   identifier,
   locationOf,
@@ -34,8 +35,6 @@ const verdictColours: Record<SurveyPosition['verdict'], Colour> = {
   notMeasured: 'muted',
   leftOut: 'muted',
 };
-
-const blank = '—';
 
 const scoreOf = ({score}: Reading) =>
   score &&

@@ -88,10 +88,12 @@ export const en = {
   'outcome.withReservations': 'Accepted with reservations',
   'outcome.notAccepted': 'Not accepted',
   'outcome.open': 'Not recorded',
+  'outcome.byHand': 'To be ticked by hand, above the signatures',
   'tally.positions': 'Positions',
   'tally.installed': 'Installed',
   'tally.leftOut': 'Left out',
   'tally.noDevice': 'No device recorded',
+  'tally.failedChecks': 'Checks failed',
   'tally.defects': 'Defects recorded',
 
   'device.noModel': 'Model unknown',
@@ -146,6 +148,8 @@ export const en = {
   'integrity.title': 'The fingerprint',
   'integrity.text':
     'The fingerprint at the foot of every page is the SHA-256 of this document’s content, which is attached to the PDF as record.json. It shows that the content is unchanged. It proves neither who signed nor when, and it does not cover what is added by hand on paper. A document that was issued again with other content shows only against the other party’s copy, so each party should keep this file.',
+  'integrity.undrawn':
+    'The mark \ufffd stands for a character that this document’s fonts lack. The text is whole in record.json.',
 
   'signing.title': 'Signatures',
   'signing.declaration':

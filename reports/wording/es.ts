@@ -91,10 +91,12 @@ export const es: Phrases = {
   'outcome.withReservations': 'Aceptado con reservas',
   'outcome.notAccepted': 'No aceptado',
   'outcome.open': 'Sin registrar',
+  'outcome.byHand': 'Se marca a mano, sobre las firmas',
   'tally.positions': 'Puntos',
   'tally.installed': 'Instalados',
   'tally.leftOut': 'Excluidos',
   'tally.noDevice': 'Sin dispositivo',
+  'tally.failedChecks': 'Controles no conformes',
   'tally.defects': 'Defectos anotados',
 
   'device.noModel': 'Modelo desconocido',
@@ -109,7 +111,7 @@ export const es: Phrases = {
     'Una MAC deducida se obtuvo del identificador ONVIF del dispositivo, que no la declaró.',
   'source.label': 'De la etiqueta',
   'source.scan': 'Del escaneo de red',
-  'source.typed': 'Escrito a mano',
+  'source.typed': 'Introducido a mano',
   'equipment.recorder': 'Grabador',
   'equipment.disk': 'Disco',
   'equipment.switch': 'Conmutador',
@@ -149,6 +151,8 @@ export const es: Phrases = {
   'integrity.title': 'La huella',
   'integrity.text':
     'La huella al pie de cada página es el SHA-256 del contenido de este documento, adjunto al PDF como record.json. Muestra que el contenido no ha cambiado. No prueba quién firmó ni cuándo, ni cubre lo añadido a mano en papel. Un documento emitido de nuevo con otro contenido solo se detecta frente a la copia de la otra parte, por lo que cada parte debe guardar este archivo.',
+  'integrity.undrawn':
+    'La marca \ufffd sustituye a un carácter que falta en las fuentes de este documento. El texto está completo en record.json.',
 
   'signing.title': 'Firmas',
   'signing.declaration':
@@ -233,7 +237,7 @@ export const es: Phrases = {
   'thresholds.sources':
     'Estos umbrales son propios de la aplicación. Ninguna norma los fija; {floor} sigue la práctica habitual para vídeo por Wi-Fi.',
   'method.probes':
-    'Cada punto se mide desde un teléfono situado allí. Un sondeo es un saludo TCP cronometrado con el router; un rechazo cuenta como respuesta. Un sondeo sin respuesta se abandona antes de su reenvío, en menos de un segundo, y cuenta como perdido.',
+    'Cada punto se mide desde un teléfono situado allí. Un sondeo es una negociación TCP cronometrada con el router; un rechazo cuenta como respuesta. Un sondeo sin respuesta se abandona antes de su reenvío, en menos de un segundo, y cuenta como perdido.',
   'method.jitter':
     'La latencia es el tiempo medio de ida y vuelta. El jitter es la diferencia absoluta media entre tiempos consecutivos. La pérdida no puede darse con más precisión que un sondeo.',
   'method.line':

@@ -18,7 +18,7 @@ export const tr: Phrases = {
   'footer.fingerprint': 'Parmak izi (SHA-256)',
   'footer.page': 'Sayfa {page} / {pages}',
   'stamp.draftWord': 'TASLAK',
-  'stamp.draft': 'TASLAK: düzenlenmedi. Numara, saat ve parmak izi geçicidir.',
+  'stamp.draft': 'TASLAK: kesinleşmedi. Numara, saat ve parmak izi geçicidir.',
   'stamp.watermark': '{product} ile hazırlandı',
 
   'fact.reportId': 'Belge no',
@@ -88,10 +88,12 @@ export const tr: Phrases = {
   'outcome.withReservations': 'Şartlı kabul',
   'outcome.notAccepted': 'Kabul edilmedi',
   'outcome.open': 'Kaydedilmedi',
+  'outcome.byHand': 'İmzaların üstünde elle işaretlenecek',
   'tally.positions': 'Nokta',
   'tally.installed': 'Kuruldu',
   'tally.leftOut': 'Kapsam dışı',
   'tally.noDevice': 'Cihaz kaydı yok',
+  'tally.failedChecks': 'Uygun olmayan kontrol',
   'tally.defects': 'Kayıtlı eksik',
 
   'device.noModel': 'Model bilinmiyor',
@@ -146,6 +148,8 @@ export const tr: Phrases = {
   'integrity.title': 'Parmak izi',
   'integrity.text':
     'Her sayfanın altındaki parmak izi, PDF’e record.json adıyla eklenen belge içeriğinin SHA-256 özetidir. İçeriğin değişmediğini gösterir. Kimin ne zaman imzaladığını kanıtlamaz ve kâğıda elle eklenenleri kapsamaz. Başka içerikle yeniden düzenlenen bir belge ancak karşı tarafın kopyasıyla karşılaştırılınca anlaşılır; bu yüzden her iki taraf da bu dosyayı saklamalıdır.',
+  'integrity.undrawn':
+    '\ufffd işareti, bu belgenin yazı tiplerinde bulunmayan bir karakterin yerini tutar. Metnin tamamı record.json dosyasındadır.',
 
   'signing.title': 'İmzalar',
   'signing.declaration':
@@ -239,5 +243,5 @@ export const tr: Phrases = {
   'method.upload':
     'Gereken yükleme hızı planlanan bit hızlarından hesaplanır. Gerçek bir kameranın bit hızı sahneye ve ışığa göre değişir.',
   'method.limits':
-    'Her ölçüm yalnızca yapıldığı an için geçerlidir ve telefonun anteni kameranınkiyle aynı değildir. Bu rapor performans garantisi ya da herhangi bir standarda göre belge değildir.',
+    'Her ölçüm yalnızca yapıldığı an için geçerlidir ve telefonun anteni kameranınkiyle aynı değildir. Bu rapor performans garantisi ya da herhangi bir standarda göre sertifika değildir.',
 };

@@ -43,7 +43,7 @@ test.each([
 });
 
 test('another layout version prints its content and exits 2', () => {
-  report(fullJob({positions: 2}));
+  report({...fullJob({positions: 2}), signerName: 'A\u009b2J'});
   const pdf = readFileSync(path('r.pdf'), 'latin1').replace(
     /"layoutVersion":\d/,
     '"layoutVersion":0',
@@ -59,7 +59,9 @@ test('another layout version prints its content and exits 2', () => {
   );
   expect(cli('verify', 'r.pdf')).toMatchObject({
     status: 2,
-    stdout: expect.stringContaining('"customer": "Example Market"'),
+    stdout: expect.stringMatching(
+      /"customer": "Example Market"[^]*"A\\u009b2J"/,
+    ),
     stderr: expect.stringContaining('pages were not compared'),
   });
 });

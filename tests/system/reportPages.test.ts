@@ -63,9 +63,34 @@ test('empty sections are left out, and lines are left to sign on', () => {
   const {job, points} = fullJob({positions: 2});
   const text = report({job, points: [{...points[1], checks: {}}]}).join('');
   expect(text).not.toMatch(
-    /Installed devices|Other equipment|Replaced|Camera checks|System checks|Notes by|Photos|Pass/,
+    /Installed devices|Other equipment|Replaced|Camera checks|System checks|Notes by|Photos|Pass|Checks failed|\ufffd/,
   );
-  expect(text).toMatch(/Outcome: Not recorded[^]*Signature and date/);
+  expect(text).toMatch(
+    /To be ticked by hand[^]*Outcome:\s+Accepted [^]*Signature and date/,
+  );
+  expect(text).not.toContain('Not recorded');
+});
+
+test('the first page counts failed checks, and a disk lacks no address', () => {
+  const pages = report(fullJob());
+  expect(pages[0]).toMatch(/16 14 1 1 4 2\s[^]*Checks failed/);
+  expect(pages.join('')).toContain('Disk WD84PURZ — —');
+});
+
+test('a replaced device’s inferred MAC prints as inferred', () => {
+  const job = fullJob({positions: 1});
+  job.replacements[0].oldMacInferred = true;
+  expect(report(job).join('')).toMatch(
+    /44:47:cc:00:09:09\s+MAC inferred[^]*An inferred MAC/,
+  );
+});
+
+test('a character that the fonts lack is explained above the signatures', () => {
+  const job = fullJob({positions: 1});
+  job.points[0].name = '仓库';
+  expect(report(job).at(-1)).toMatch(
+    /\ufffd stands for a character[^]*Signatures/,
+  );
 });
 
 test.each(languages)(
@@ -96,7 +121,7 @@ test.each(languages)(
   },
 );
 
-test('acceptance check 10: Arabic mirrors the tables, and values stay left to right and searchable', () => {
+test('Arabic mirrors the tables, and values stay left to right and searchable', () => {
   const job = fullJob({language: 'ar', positions: 4});
   report(job, 'survey');
   expect(leftOf('46–71')).toBeGreaterThan(leftOf('30.0'));
