@@ -72,7 +72,9 @@ export class Face {
 
   /** Wholly as paths, which search and copy pass over. */
   trace(text: string, rightToLeft: boolean): Shaped {
-    return this.encode(text, rightToLeft, true);
+    return remembered(this.words, `~${text}`, () =>
+      this.encode(text, rightToLeft, true),
+    );
   }
 
   /** Serials never repeat but their letters do, so this is far quicker than `layout`. */
@@ -113,7 +115,10 @@ export class Face {
       return this.shapePlainArabic(text);
     }
     // With no Latin ligatures, every reader finds "fi" in a serial or a name.
-    const features = {liga: this.script === 'arab'};
+    const liga = this.script === 'arab';
+    // The tables for marks are slow to read, so they wait for the first mark.
+    const marked = [...text].some(isCombining);
+    const features = {liga, mark: marked, mkmk: marked};
     const direction = rightToLeft ? 'rtl' : 'ltr';
     return this.font.layout(text, features, this.script, null, direction);
   }
