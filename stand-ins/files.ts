@@ -2,7 +2,7 @@ import {toBase64} from '@exodus/bytes/base64.js';
 import {toHex} from '@exodus/bytes/hex.js';
 import {utf8fromStringLoose, utf8toStringLoose} from '@exodus/bytes/utf8.js';
 import {sha256} from '@noble/hashes/sha2.js';
-import {concatBytes} from '@noble/hashes/utils.js';
+import {joinBytes} from '../domain/bytes';
 import type {Files} from '../platform/files';
 
 export interface MemoryFiles extends Files {
@@ -33,7 +33,7 @@ export const createMemoryFiles = (): MemoryFiles => {
       throw new Error(`no such file: ${path}`);
     }
     if (pieces.length !== 1) {
-      disk.set(path, [concatBytes(...pieces)]);
+      disk.set(path, [joinBytes(pieces)]);
     }
     return disk.get(path)![0];
   };

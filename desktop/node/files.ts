@@ -1,9 +1,9 @@
-import {concatBytes} from '@noble/hashes/utils.js';
 import {createHash} from 'node:crypto';
 import * as fs from 'node:fs';
 import {tmpdir} from 'node:os';
 import {dirname, join} from 'node:path';
 import {pathToFileURL} from 'node:url';
+import {joinBytes} from '../../domain/bytes';
 import type {Files} from '../../platform/files';
 
 const makeFolderFor = (path: string) =>
@@ -49,9 +49,7 @@ export const nodeFiles: Files = {
   cacheDir: join(tmpdir(), 'camera-survey', 'cache'),
   readText: async path => fs.readFileSync(path, 'utf8'),
   readBytes: async (path, start, end) =>
-    concatBytes(
-      ...Array.from(piecesOf(path, start, end), piece => piece.slice()),
-    ),
+    joinBytes(Array.from(piecesOf(path, start, end), piece => piece.slice())),
   writeText: write,
   writeBytes: write,
   appendBytes,

@@ -1,5 +1,6 @@
 import type {Tcp, TcpOptions} from '../../platform/tcp';
-import {frameReader, joinBytes, maxMessageBytes} from './frames';
+import {joinBytes} from '../../domain/bytes';
+import {frameReader, maxMessageBytes} from './frames';
 import type {Frame, Framing} from './frames';
 import {Stop} from './stop';
 

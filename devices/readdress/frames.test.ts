@@ -1,12 +1,7 @@
 import fc from 'fast-check';
 import {dahuaFraming} from './dahuaSession';
-import {
-  buildFrame,
-  frameReader,
-  joinBytes,
-  jsonBody,
-  maxMessageBytes,
-} from './frames';
+import {joinBytes} from '../../domain/bytes';
+import {buildFrame, frameReader, jsonBody, maxMessageBytes} from './frames';
 import {Stop} from './stop';
 import {fromReversedHex, toReversedHex} from './xiongmai';
 import {xiongmaiFraming} from './xiongmaiSession';

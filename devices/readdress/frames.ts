@@ -1,4 +1,5 @@
 /** Both DVRIPs send a fixed header that announces the length of a body. */
+import {joinBytes} from '../../domain/bytes';
 import {utf8toString} from '@exodus/bytes/utf8.js';
 import {objectField} from '../discovery/sighting';
 import {Stop} from './stop';
@@ -20,19 +21,6 @@ export interface Frame {
 }
 
 export type Table = Record<string, unknown>;
-
-/** Takes a list, as a trickling peer makes more parts than a call can have arguments. */
-export const joinBytes = (parts: Uint8Array[]) => {
-  const whole = new Uint8Array(
-    parts.reduce((sum, part) => sum + part.length, 0),
-  );
-  let at = 0;
-  for (const part of parts) {
-    whole.set(part, at);
-    at += part.length;
-  }
-  return whole;
-};
 
 export const buildFrame = (
   {headerLength, lengthAt}: Framing,

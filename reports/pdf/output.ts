@@ -1,3 +1,4 @@
+import {joinBytes} from '../../domain/bytes';
 import type {Files} from '../../platform/files';
 import {
   embeddedSize,
@@ -10,19 +11,6 @@ export interface Output {
   bytes(bytes: Uint8Array): Promise<void>;
   picture(source: PictureSource): Promise<void>;
 }
-
-/** Takes a list, since a long report has more parts than a call has arguments. */
-export const joinBytes = (parts: readonly Uint8Array[]) => {
-  const joined = new Uint8Array(
-    parts.reduce((sum, part) => sum + part.length, 0),
-  );
-  let at = 0;
-  for (const part of parts) {
-    joined.set(part, at);
-    at += part.length;
-  }
-  return joined;
-};
 
 /** Each call to the phone's file system costs far more than its bytes. */
 const batchBytes = 256 * 1024;

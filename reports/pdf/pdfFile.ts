@@ -10,7 +10,8 @@ import {sheet} from '../layout/theme';
 import {embeddedSize, type PictureSource} from '../photos/openPicture';
 import {directionMarks} from '../text/characters';
 import type {Face} from '../text/face';
-import {joinBytes, type Output} from './output';
+import {joinBytes} from '../../domain/bytes';
+import {type Output} from './output';
 import {attachmentEntries, pictureEntries, type Stamp} from './recordHead';
 
 const attachmentName = 'record.json';

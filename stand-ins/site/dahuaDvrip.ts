@@ -1,10 +1,7 @@
 import {utf8fromString, utf8toString} from '@exodus/bytes/utf8.js';
 import {dahuaFraming} from '../../devices/readdress/dahuaSession';
-import {
-  buildFrame,
-  frameReader,
-  joinBytes,
-} from '../../devices/readdress/frames';
+import {joinBytes} from '../../domain/bytes';
+import {buildFrame, frameReader} from '../../devices/readdress/frames';
 import {challengeAnswer} from '../../devices/readdress/loginHashes';
 import type {NetworkSettings} from '../../domain/networkChange';
 import {dvripUnit, fragments, isWhole} from './dvripUnit';

@@ -1,9 +1,9 @@
 import {utf8fromString} from '@exodus/bytes/utf8.js';
+import {joinBytes} from '../../domain/bytes';
 import {
   asTable,
   buildFrame,
   frameReader,
-  joinBytes,
   jsonBody,
 } from '../../devices/readdress/frames';
 import type {Table} from '../../devices/readdress/frames';
