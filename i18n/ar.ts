@@ -796,6 +796,8 @@ export const ar: Catalogue = {
     'يشغل تطبيق آخر منفذ {protocol}، فقد تنقص أجهزة الشبكات الفرعية الأخرى. أغلق تطبيقات الكاميرات الأخرى.',
   'scanner.notice.protocolFailed':
     'تعذّر تشغيل {protocol}، فقد تنقص أجهزته. أغلق تطبيقات الكاميرات الأخرى وأوقف أي VPN.',
+  'scanner.notice.stillArriving':
+    'كانت أجهزة جديدة ما تزال تردّ عند انتهاء الفحص، فقد تنقص بعضها. اختر مدة فحص أطول.',
   'scanner.notice.sweepUnfinished':
     'فُحص {swept, number} فقط من أصل {total, number} من العناوين خلال المدة. اختر مدة فحص أطول.',
   'scanner.options.lastProtocol': 'يبقى بروتوكول واحد على الأقل مفعّلًا.',

@@ -805,6 +805,8 @@ export const en = {
     'Another app holds the {protocol} port, so devices on other subnets may be missing. Close other camera apps.',
   'scanner.notice.protocolFailed':
     '{protocol} could not run, so its devices may be missing. Close other camera apps and turn off any VPN.',
+  'scanner.notice.stillArriving':
+    'New devices were still answering at the end, so some may be missing. Choose a longer scan window.',
   'scanner.notice.sweepUnfinished':
     'Only {swept, number} of {total, number} addresses were asked in time. Choose a longer scan window.',
   'scanner.options.lastProtocol': 'At least one protocol stays on.',

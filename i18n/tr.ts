@@ -812,6 +812,8 @@ export const tr: Catalogue = {
     '{protocol} portunu başka bir uygulama kullanıyor; diğer alt ağlardaki cihazlar eksik olabilir. Diğer kamera uygulamalarını kapatın.',
   'scanner.notice.protocolFailed':
     '{protocol} çalışamadı; cihazları eksik olabilir. Diğer kamera uygulamalarını ve varsa VPN’i kapatın.',
+  'scanner.notice.stillArriving':
+    'Tarama biterken hâlâ yeni cihazlar yanıt veriyordu; eksik olabilir. Daha uzun bir tarama süresi seçin.',
   'scanner.notice.sweepUnfinished':
     'Süre içinde {total, number} adresten yalnızca {swept, number} tanesi sorgulandı. Daha uzun bir tarama süresi seçin.',
   'scanner.options.lastProtocol': 'En az bir protokol açık kalır.',
