@@ -797,7 +797,7 @@ export const ar: Catalogue = {
   'scanner.notice.protocolFailed':
     'تعذّر تشغيل {protocol}، فقد تنقص أجهزته. أغلق تطبيقات الكاميرات الأخرى وأوقف أي VPN.',
   'scanner.notice.stillArriving':
-    'كانت أجهزة جديدة ما تزال تردّ عند انتهاء الفحص، فقد تنقص بعضها. اختر مدة فحص أطول.',
+    'كانت أجهزة جديدة ما تزال تردّ عند انتهاء الفحص، فقد ينقص بعضها. اختر مدة فحص أطول.',
   'scanner.notice.sweepUnfinished':
     'فُحص {swept, number} فقط من أصل {total, number} من العناوين خلال المدة. اختر مدة فحص أطول.',
   'scanner.options.lastProtocol': 'يبقى بروتوكول واحد على الأقل مفعّلًا.',

@@ -830,7 +830,7 @@ export const es: Catalogue = {
   'scanner.notice.protocolFailed':
     '{protocol} no pudo ejecutarse; pueden faltar sus dispositivos. Cierre otras aplicaciones de cámaras y desactive cualquier VPN.',
   'scanner.notice.stillArriving':
-    'Al final aún respondían dispositivos nuevos, así que puede faltar alguno. Elija una duración de escaneo mayor.',
+    'Al final aún respondían dispositivos nuevos, así que puede faltar alguno. Elija un escaneo más largo.',
   'scanner.notice.sweepUnfinished':
     'Solo dio tiempo a consultar {swept, number} de {total, number} direcciones. Elija un escaneo más largo.',
   'scanner.options.lastProtocol': 'Al menos un protocolo queda activado.',
