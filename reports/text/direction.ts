@@ -10,8 +10,10 @@ export interface Directed {
 
 const units =
   'dBm|dB|ms|[kmg]bps|[kmg]bit/s|[mgt]B|[mg]Hz|MP|fps|[cmk]?m|ft|V|W|°C|%';
+const arabicDigits = '\u0660-\u0669\u06f0-\u06f9';
+const digit = new RegExp(`[\\d${arabicDigits}]`);
 const candidate = new RegExp(
-  `\\+?\\d{1,4}(?: \\d{2,4}){2,5}\\b|[-+−±]?\\w+(?:(?:://|[-.,:/@=?&#×])\\w+)*(?: ?(?:${units})(?!\\w))?`,
+  `[-+−±]?[${arabicDigits}][.,٫${arabicDigits}]{0,12} ?(?:${units})(?!\\w)|\\+?\\d{1,4}(?: \\d{2,4}){2,5}\\b|[-+−±]?\\w+(?:(?:://|[-.,:/@=?&#×])\\w+)*(?: ?(?:${units})(?!\\w))?`,
   'gi',
 );
 const plainNumber = /^\d+([.,]\d+)?$/;
@@ -23,7 +25,7 @@ const isolated = /[\u2066\u2068][^\u2069]*\u2069/g;
 /** Addresses, models, phone numbers and measurements, as people type them in notes. */
 const replaceValues = (text: string, replace: (found: string) => string) =>
   text.replace(candidate, found =>
-    /\d/.test(found) && !plainNumber.test(found) ? replace(found) : found,
+    digit.test(found) && !plainNumber.test(found) ? replace(found) : found,
   );
 
 /**

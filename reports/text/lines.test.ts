@@ -44,6 +44,8 @@ test.each([
   '+90 555 000 00 00',
   'Camera 12',
   '٣٥',
+  '-٦٧ dBm',
+  '٢٫٥ Mbps',
 ])('%s stays left to right within an Arabic note', value => {
   expect(drawn(`قبل ${value} بعد`)).toEqual([
     `${backwards('بعد')} ${value} ${backwards('قبل')}`,
