@@ -38,6 +38,8 @@ const noticeText = (notice: ScanNotice) => {
       return `the subnet is larger than a /22, so only ${notice.range.first}-${notice.range.last} is asked one by one`;
     case 'sweepUnfinished':
       return `${notice.swept} of ${notice.total} addresses were asked one by one; a longer --window asks the rest`;
+    case 'stillArriving':
+      return 'new devices were still answering at the end; a longer --window may find more';
     case 'deviceLimit':
       return 'more devices answered than one scan can list';
   }

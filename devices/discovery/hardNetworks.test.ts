@@ -56,6 +56,8 @@ describe('with no multicast or broadcast', () => {
     ).toBe(true);
     expect(notices).toEqual([
       {kind: 'partlySwept', range: {first: '10.20.4.0', last: '10.20.7.255'}},
+      // It only just fits: the last addresses are asked in the final second.
+      {kind: 'stillArriving'},
     ]);
   });
 
@@ -192,4 +194,15 @@ test('probing thins out once it adds nothing', async () => {
   );
   await scanSite(site, {windowSeconds: 30});
   expect(sentBy[2] - sentBy[1]).toBeLessThan(sentBy[0] / 1.5);
+});
+
+test('a scan that ends while devices are still answering says so', async () => {
+  const site = createSite({
+    network: wide,
+    devices: makeDevices(60, ['axis']),
+    replySpreadMs: 20_000,
+  });
+  const {devices, notices} = await scanSite(site, {windowSeconds: 3});
+  expect(devices.length).toBeLessThan(60);
+  expect(notices).toContainEqual({kind: 'stillArriving'});
 });

@@ -18,6 +18,9 @@ import {watchForEnd} from './watchForEnd';
 /** Devices take up to half a second to answer; most take far less. */
 const replyTimeMs = 350;
 
+/** A device first heard after this share of the window was nearly missed. */
+const lateShare = 0.875;
+
 const windowMsOf = ({windowSeconds}: ScanOptions) =>
   1000 *
   (Number.isNaN(windowSeconds)
@@ -94,11 +97,15 @@ const scanNetwork = async (
     const denied = sockets.total.faults.has('denied');
     return {...result, end: denied ? 'denied' : 'failed', notices: []};
   }
+  const stillArriving =
+    !options.only &&
+    result.devices.some(({firstSeenMs}) => firstSeenMs > lateShare * windowMs);
   const notices: ScanNotice[] = [
     ...(await probing).flat(),
     ...protocols
       .filter(protocol => context.tallies[protocol].isDead)
       .map(protocol => ({kind: 'protocolFailed', protocol}) as const),
+    ...(stillArriving ? [{kind: 'stillArriving'} as const] : []),
     ...(roster.overflowed ? [{kind: 'deviceLimit'} as const] : []),
   ];
   return {...result, end: ended, notices};

@@ -44,6 +44,8 @@ export type ScanNotice =
   | {kind: 'partlySwept'; range: AddressRange}
   /** The window ended before every address was asked; a longer one finishes. */
   | {kind: 'sweepUnfinished'; swept: number; total: number}
+  /** New devices were still answering as the window closed, so more may follow. */
+  | {kind: 'stillArriving'}
   | {kind: 'deviceLimit'};
 
 export interface ScanResult {

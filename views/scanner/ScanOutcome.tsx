@@ -21,6 +21,7 @@ const valuesOf = (notice: ScanNotice): Record<string, string | number> => {
     case 'deviceLimit':
       return {max: limits.devicesPerScan};
     case 'multicastRefused':
+    case 'stillArriving':
       return {};
   }
 };

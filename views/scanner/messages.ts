@@ -89,6 +89,8 @@ export const messages = scopedMessages('scanner', {
     'This network is large, so only {range} was asked address by address. If a device is missing, enter it under “Extra addresses”.',
   'notice.sweepUnfinished':
     'Only {swept, number} of {total, number} addresses were asked in time. Choose a longer scan window.',
+  'notice.stillArriving':
+    'New devices were still answering at the end, so some may be missing. Choose a longer scan window.',
   'notice.deviceLimit':
     'The list stops at {max, number} devices. Scan one protocol at a time to see others.',
 
