@@ -1,6 +1,8 @@
 import {fromBase64} from '@exodus/bytes/base64.js';
 import PDFDocument from 'pdfkit';
 import {sleep} from '../../platform/clock';
+// Registers the font format.
+import '../../reports/text/family';
 
 /** Runs on Hermes: what the polyfills and the Babel settings are there for. */
 export const main = async ({font}: {font: string}) => {
