@@ -39,6 +39,11 @@ export interface ReportSource {
    * the copies from signing until issue.
    */
   smallerCopy?: (photo: Photo, path: string) => Promise<string>;
+  /**
+   * For pictures that the app did not write: whether a file holds more than its
+   * picture. Without it, a file whose two ends are clean is embedded whole.
+   */
+  holdsMore?: (path: string) => boolean;
 }
 
 export interface IssueDetails {

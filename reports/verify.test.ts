@@ -63,6 +63,16 @@ test.each([
     'not the content of a record',
   ],
   [
+    'the time, to none of the calendar',
+    () => refingerprinted('"issuedAt":"2027-01', '"issuedAt":"2027-77'),
+    'not the content of a record',
+  ],
+  [
+    'a defect, to no position',
+    () => refingerprinted('"position":1', '"position":9'),
+    'pages are not',
+  ],
+  [
     'a photo',
     () => replaced(binary(tinyJpeg(1)), binary(tinyJpeg(7))),
     'picture 3 does not match',

@@ -1,6 +1,5 @@
-import {readFileSync, realpathSync, renameSync, statSync} from 'node:fs';
+import {readFileSync, renameSync} from 'node:fs';
 import {dirname, join, relative, resolve} from 'node:path';
-import {fileURLToPath} from 'node:url';
 import {parseArgs} from 'node:util';
 import {reportTypes} from '../../domain/job';
 import {languages} from '../../domain/language';
@@ -8,18 +7,16 @@ import {timestamp} from '../../domain/time';
 import {issueRecord, prepareDraft} from '../../reports';
 import {printedTime} from '../../reports/content/printed';
 import {parseJobFile} from '../jobFile/parseJobFile';
-import {foldName} from '../jobFile/values';
+import {findChoice} from '../jobFile/values';
 import {printIdentity, withReportHost} from './reportHost';
-
-const statOf = (path: string) =>
-  statSync(path, {throwIfNoEntry: false, bigint: true});
+import {holdsMore, locate, statOf, targetOf} from './reportPaths';
 
 const choose = <Choice extends string>(
   flag: string,
   choices: readonly Choice[],
   given = '',
 ) => {
-  const chosen = choices.find(choice => foldName(choice) === foldName(given));
+  const chosen = findChoice(choices, given);
   if (!chosen) {
     throw new Error(`${flag} takes one of ${choices.join(', ')}`);
   }
@@ -70,38 +67,6 @@ const readJob = (path: string) => {
   }
 };
 
-const locate = (folder: string, uri: string) => {
-  const path = uri.startsWith('file://')
-    ? fileURLToPath(uri)
-    : resolve(folder, uri.replace(/\\/g, '/'));
-  if (statOf(path)?.isFile() === false) {
-    throw new Error(`${path} is not a picture file`);
-  }
-  return path;
-};
-
-/** Where the PDF really goes, following links. It may replace only an ordinary file that is no input. */
-const targetOf = (out: string, inputs: string[]) => {
-  const existing = statOf(out);
-  if (!existing) {
-    if (out.endsWith('/') || !statOf(dirname(out))?.isDirectory()) {
-      throw new Error(`--out lies in a folder that does not exist: ${out}`);
-    }
-    return resolve(out);
-  }
-  if (!existing.isFile()) {
-    throw new Error(`--out must name a file, and ${out} is not one`);
-  }
-  if (
-    inputs
-      .map(statOf)
-      .some(input => input?.ino === existing.ino && input.dev === existing.dev)
-  ) {
-    throw new Error(`--out would overwrite an input: ${out}`);
-  }
-  return realpathSync(out);
-};
-
 export const report = async (args: string[]): Promise<void> => {
   const {jobPath, out, ...choices} = readArguments(args);
   const {company, units, signerName, replaces, issuedAt, counter, ...job} =
@@ -129,6 +94,7 @@ export const report = async (args: string[]): Promise<void> => {
       units,
       options,
       replaces,
+      holdsMore,
     };
     const path = join(host.files.cacheDir, 'record.pdf');
     const details = {

@@ -9,7 +9,11 @@ export const withReportHost = async <Result>(
   parent: string,
   run: (host: ReportHost, work: Work) => Promise<Result>,
 ) => {
-  const cacheDir = await mkdtemp(join(parent, '.camera-survey-'));
+  const cacheDir = await mkdtemp(join(parent, '.camera-survey-')).catch(
+    ({code}: NodeJS.ErrnoException) => {
+      throw new Error(`cannot write in ${parent} (${code})`);
+    },
+  );
   const stop = new AbortController();
   const abort = () => stop.abort();
   process.once('SIGINT', abort).once('SIGTERM', abort);

@@ -1,6 +1,7 @@
 /** Brings hand-written JSON to the form of a schema, by walking that schema. */
 import {fieldError, fieldName, quoted, type FieldPath} from './fieldError';
 import {
+  findChoice,
   foldName,
   readChoice,
   readDay,
@@ -68,9 +69,7 @@ const tidyObject = (
   const tidied: Record<string, unknown> = {};
   const strangers: string[] = [];
   for (const [key, field] of Object.entries(value)) {
-    const name = names.includes(key)
-      ? key
-      : names.find(known => foldName(known) === foldName(key));
+    const name = names.includes(key) ? key : findChoice(names, key);
     if (name === undefined) {
       strangers.push(key);
     } else if (name in tidied) {

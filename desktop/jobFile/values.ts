@@ -19,6 +19,11 @@ const refuse = (value: unknown, path: FieldPath, wanted: string): never => {
 /** Letter case, spaces, hyphens and underscores make no difference to a name. */
 export const foldName = (name: string) => foldTyped(name).replace(/[-_]/g, '');
 
+export const findChoice = <Choice extends string>(
+  choices: readonly Choice[],
+  given: string,
+) => choices.find(choice => foldName(choice) === foldName(given));
+
 export const readText = (value: unknown, path: FieldPath) =>
   typeof value === 'string' || Number.isSafeInteger(value)
     ? String(value).trim()
@@ -57,7 +62,7 @@ export const readChoice = (
   path: FieldPath,
   choices: readonly string[],
 ) =>
-  choices.find(choice => foldName(choice) === foldName(String(value))) ??
+  findChoice(choices, String(value)) ??
   refuse(value, path, `one of ${choices.join(', ')}`);
 
 const moment =

@@ -43,13 +43,13 @@ const readWhole = async (path: string) =>
 const withPiece = async <Result>(
   path: string,
   [start, end]: ByteRange,
-  use: (piece: string) => Promise<Result>,
+  read: (piece: string) => Promise<Result>,
 ) => {
   const piece = `${fs.dirs.CacheDir}/${uuid()}`;
   try {
     await fs.slice(path, piece, start, end);
     await expectSize(piece, end - start);
-    return await use(piece);
+    return await read(piece);
   } finally {
     await remove(piece);
   }

@@ -14,6 +14,7 @@ import {
 } from '../../domain/job';
 import {languages} from '../../domain/language';
 import {unitSystems} from '../../domain/units';
+import {timestampOfPrinted} from './printed';
 
 export const recordFormat = 'camera-survey-record';
 
@@ -104,7 +105,10 @@ export const envelopeSchema = v.object({
   format: v.literal(recordFormat),
   layoutVersion: number,
   reportId: text,
-  issuedAt: text,
+  issuedAt: v.pipe(
+    text,
+    v.check(time => !Number.isNaN(Date.parse(timestampOfPrinted(time)))),
+  ),
 });
 
 const commonEntries = {

@@ -1,33 +1,25 @@
 import type {AcceptanceContent} from '../content/schema';
 import {banner, bullets, facts, tiles} from '../layout/blocks';
-import type {Flow} from '../layout/flow';
 import {photoGrid} from '../layout/photoGrid';
-import {table} from '../layout/table';
 import {styles} from '../layout/theme';
 import {styled} from '../layout/typesetter';
-import type {Wording} from '../wording';
 import {checkSections, failedChecks} from './checks';
 import {deviceSections} from './devices';
+import {integrity} from './integrity';
+import {jobFacts, letterhead} from './opening';
 import {
   captioned,
   identifier,
-  integrity,
-  jobFacts,
-  letterhead,
   locationOf,
   positionCells,
   positionColumns,
   positionTitle,
   remark,
+  tableSection,
   written,
+  type Section,
 } from './parts';
 import {isTickedByHand, signatureBlock} from './signatures';
-
-type Section = (
-  flow: Flow,
-  words: Wording,
-  content: AcceptanceContent,
-) => Promise<void>;
 
 const outcomeColours = {
   accepted: 'good',
@@ -40,7 +32,7 @@ const outcomeColours = {
 const outcomeOf = (content: AcceptanceContent) =>
   content.outcome ?? (isTickedByHand(content) ? 'byHand' : 'open');
 
-const summary: Section = async (flow, words, content) => {
+const summary: Section<AcceptanceContent> = async (flow, words, content) => {
   const {say} = words;
   const {positions, defects, guaranteeStart} = content;
   const outcome = outcomeOf(content);
@@ -83,58 +75,52 @@ const summary: Section = async (flow, words, content) => {
   );
 };
 
-const defectList: Section = async (flow, words, {defects, positions}) => {
+const defectList: Section<AcceptanceContent> = (
+  flow,
+  words,
+  {defects, positions},
+) => {
   const {say} = words;
-  if (defects.length === 0) {
-    return;
-  }
-  await flow.heading(say('section.defects'));
-  await table(
+  return tableSection(
     flow,
+    say('section.defects'),
     [
       {title: say('column.position'), share: 1, least: 100},
       {title: say('column.defect'), share: 8, alignment: 'reading'},
       {title: say('column.dueDate'), least: 96},
     ],
-    defects.map(({position, description, dueDate}) => [
-      [
-        styled(
-          position
-            ? positionTitle(words, positions[position - 1])
-            : say('defect.system'),
-          styles.cellStrong,
-        ),
-      ],
-      written(description),
-      dueDate ? identifier(dueDate) : remark(say('defect.noDate')),
-    ]),
+    defects.map(({position = 0, description, dueDate}) => {
+      const place = positions[position - 1];
+      const title = place ? positionTitle(words, place) : say('defect.system');
+      return [
+        [styled(title, styles.cellStrong)],
+        written(description),
+        dueDate ? identifier(dueDate) : remark(say('defect.noDate')),
+      ];
+    }),
   );
 };
 
-const notes: Section = async (flow, words, {positions}) => {
-  const rows = positions
-    .filter(position => position.notes || position.location)
-    .map(position => [
-      ...positionCells(position),
-      [
-        ...written(position.notes),
-        ...locationOf(words, position, styles.small),
-      ],
-    ]);
-  if (rows.length > 0) {
-    await flow.heading(words.say('section.notes'));
-    await table(
-      flow,
-      [
-        ...positionColumns(words),
-        {title: words.say('column.notes'), share: 12, alignment: 'reading'},
-      ],
-      rows,
-    );
-  }
-};
+const notes: Section<AcceptanceContent> = (flow, words, {positions}) =>
+  tableSection(
+    flow,
+    words.say('section.notes'),
+    [
+      ...positionColumns(words),
+      {title: words.say('column.notes'), share: 12, alignment: 'reading'},
+    ],
+    positions
+      .filter(position => position.notes || position.location)
+      .map(position => [
+        ...positionCells(position),
+        [
+          ...written(position.notes),
+          ...locationOf(words, position, styles.small),
+        ],
+      ]),
+  );
 
-const photos: Section = async (flow, words, {positions}) => {
+const photos: Section<AcceptanceContent> = async (flow, words, {positions}) => {
   const all = positions.flatMap(position => captioned(words, position));
   if (all.length > 0) {
     await flow.heading(words.say('photos.title'));
@@ -145,7 +131,7 @@ const photos: Section = async (flow, words, {positions}) => {
 /** People sign on the page that states the record's limits, never on a page alone. */
 const closingHeight = 480;
 
-const closing: Section = async (flow, words, content) => {
+const closing: Section<AcceptanceContent> = async (flow, words, content) => {
   const {say} = words;
   const {statements} = content;
   const outcome = outcomeOf(content);
@@ -162,7 +148,7 @@ const closing: Section = async (flow, words, content) => {
   ]);
 };
 
-export const acceptancePages: Section = async (...page) => {
+export const acceptancePages: Section<AcceptanceContent> = async (...page) => {
   for (const section of [
     summary,
     deviceSections,

@@ -2,11 +2,11 @@
 import {cameraChecks, systemChecks, type CheckResult} from '../../domain/job';
 import type {AcceptanceContent} from '../content/schema';
 import type {Flow} from '../layout/flow';
-import {table, type Cell} from '../layout/table';
+import type {Cell} from '../layout/table';
 import {styles} from '../layout/theme';
 import {styled} from '../layout/typesetter';
 import type {Wording} from '../wording';
-import {positionCells, positionColumns, written} from './parts';
+import {positionCells, positionColumns, tableSection, written} from './parts';
 
 const resultStyles = {
   pass: {...styles.cellStrong, colour: 'good'},
@@ -32,9 +32,9 @@ export const checkSections = async (
 ) => {
   const {say} = words;
   if (content.positions.some(position => position.checks)) {
-    await flow.heading(say('section.cameraChecks'));
-    await table(
+    await tableSection(
       flow,
+      say('section.cameraChecks'),
       [
         ...positionColumns(words),
         ...cameraChecks.map(name => ({title: say(`check.${name}`), least: 96})),
@@ -50,9 +50,9 @@ export const checkSections = async (
     );
   }
   if (content.systemChecks) {
-    await flow.heading(say('section.systemChecks'));
-    await table(
+    await tableSection(
       flow,
+      say('section.systemChecks'),
       [
         {title: say('column.check'), share: 1},
         {title: say('column.result'), least: 96},

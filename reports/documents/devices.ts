@@ -2,75 +2,26 @@
 import type {AcceptanceContent, Unit} from '../content/schema';
 import {footnote} from '../layout/blocks';
 import type {Flow} from '../layout/flow';
-import {table, type Cell, type Column} from '../layout/table';
+import type {Cell, Column} from '../layout/table';
 import {styles} from '../layout/theme';
 import {styled} from '../layout/typesetter';
-import {value} from '../text/marking';
 import type {Wording} from '../wording';
+import {addressCell, checkCell, deviceCell, macCell} from './deviceCells';
 import {
   blank,
   identifier,
   positionCells,
   positionColumns,
   remark,
+  tableSection,
   written,
 } from './parts';
-
-/** Silence is not a fault, so no result of the check is red. */
-const checkColours = {
-  seen: 'good',
-  seenElsewhere: 'caution',
-  unconfirmed: 'ink',
-} as const;
-
-const orElse = (cell: Cell, unknown: string) =>
-  cell.length > 0 ? cell : remark(unknown);
-
-const deviceCell = ({say}: Wording, unit: Unit, planned?: string): Cell => {
-  const detail = (
-    key: `device.${'labelSerial' | 'firmware' | 'planned'}`,
-    text?: string,
-  ) => (text ? remark(say(key, {value: value(text)})) : []);
-  const {linked} = unit;
-  return [
-    ...orElse(identifier(unit.model, styles.cellStrong), say('device.noModel')),
-    ...orElse(identifier(unit.serial), say('device.noSerial')),
-    ...detail('device.labelSerial', unit.labelSerial),
-    ...detail('device.firmware', unit.firmware),
-    ...detail('device.planned', planned),
-    ...(linked
-      ? remark(`${say(`source.${linked.source}`)} · ${value(linked.at)}`)
-      : []),
-  ];
-};
-
-const macOf = ({say}: Wording, {mac, macInferred}: Unit): Cell => [
-  ...identifier(mac),
-  ...(macInferred ? remark(say('device.macInferred')) : []),
-];
 
 const explainInferred = async (flow: Flow, {say}: Wording, units: Unit[]) => {
   if (units.some(unit => unit.macInferred)) {
     await footnote(flow, say('device.macInferredNote'));
   }
 };
-
-const addressCell = (words: Wording, unit: Unit): Cell => [
-  ...orElse(identifier(unit.ip), words.say('device.noIp')),
-  ...orElse(macOf(words, unit), words.say('device.noMac')),
-];
-
-const checkCell = ({say}: Wording, {networkCheck}: Unit): Cell =>
-  networkCheck
-    ? [
-        styled(say(`network.${networkCheck.result}`), {
-          ...styles.cell,
-          colour: checkColours[networkCheck.result],
-        }),
-        ...identifier(networkCheck.ip),
-        ...identifier(networkCheck.at, styles.small),
-      ]
-    : remark(say('check.notChecked'));
 
 const deviceTable = async (
   flow: Flow,
@@ -79,14 +30,11 @@ const deviceTable = async (
   firstColumns: Column[],
   rows: {first: Cell[]; device: Unit; planned?: string; offNetwork?: boolean}[],
 ) => {
-  if (rows.length === 0) {
-    return;
-  }
   const {say} = words;
   const checked = rows.some(({device}) => device.networkCheck);
-  await flow.heading(title);
-  await table(
+  await tableSection(
     flow,
+    title,
     [
       ...firstColumns,
       {title: say('column.device'), least: checked ? 180 : 215},
@@ -134,18 +82,16 @@ const withoutDevice = async (
             }),
           ],
     ]);
-  if (rows.length > 0) {
-    await flow.heading(say('section.withoutDevice'));
-    await table(
-      flow,
-      [
-        ...positionColumns(words),
-        {title: say('fact.plannedModel'), least: 100},
-        {title: say('column.reason'), share: 4, least: 120},
-      ],
-      rows,
-    );
-  }
+  await tableSection(
+    flow,
+    say('section.withoutDevice'),
+    [
+      ...positionColumns(words),
+      {title: say('fact.plannedModel'), least: 100},
+      {title: say('column.reason'), share: 4, least: 120},
+    ],
+    rows,
+  );
 };
 
 const replaced = async (
@@ -157,27 +103,25 @@ const replaced = async (
   const rows = positions.flatMap(position =>
     position.replaced.map(old => [
       ...positionCells(position),
-      [...deviceCell(words, old), ...macOf(words, old)],
+      [...deviceCell(words, old), ...macCell(words, old)],
       [...written(old.reason), ...identifier(old.at, styles.small)],
     ]),
   );
-  if (rows.length > 0) {
-    await flow.heading(say('section.replaced'));
-    await table(
-      flow,
-      [
-        ...positionColumns(words),
-        {title: say('column.removedDevice'), least: 130},
-        {title: say('column.reasonAndDate'), share: 4, least: 120},
-      ],
-      rows,
-    );
-    await explainInferred(
-      flow,
-      words,
-      positions.flatMap(position => position.replaced),
-    );
-  }
+  await tableSection(
+    flow,
+    say('section.replaced'),
+    [
+      ...positionColumns(words),
+      {title: say('column.removedDevice'), least: 130},
+      {title: say('column.reasonAndDate'), share: 4, least: 120},
+    ],
+    rows,
+  );
+  await explainInferred(
+    flow,
+    words,
+    positions.flatMap(position => position.replaced),
+  );
 };
 
 export const deviceSections = async (

@@ -2,12 +2,12 @@
 import type {SurveyContent} from '../content/schema';
 import {banner, facts, footnote, tiles} from '../layout/blocks';
 import type {Flow} from '../layout/flow';
-import {table, type Cell} from '../layout/table';
+import type {Cell} from '../layout/table';
 import {styles, type TextStyle} from '../layout/theme';
 import {styled} from '../layout/typesetter';
 import {value} from '../text/marking';
 import type {Measure, Wording} from '../wording';
-import {identifier, written} from './parts';
+import {identifier, tableSection, written} from './parts';
 
 const verdictColours = {
   pass: 'good',
@@ -83,9 +83,9 @@ export const linePage = async (
   ) => [[styled(label, style)], measured(words, mbps, 'mbps', style)];
   await flow.heading(say('section.line'));
   await lineFigures(flow, words, content);
-  await flow.heading(say('section.upload'));
-  await table(
+  await tableSection(
     flow,
+    say('section.upload'),
     [
       {title: say('column.item'), share: 1},
       {title: say('figure.upload'), least: 90, alignment: 'end'},

@@ -7,7 +7,7 @@ import {
 import {facts, footnote, proportions, tiles, type Fact} from '../layout/blocks';
 import type {Flow} from '../layout/flow';
 import {photoGrid} from '../layout/photoGrid';
-import {table, type Cell} from '../layout/table';
+import type {Cell} from '../layout/table';
 import {styles, type Colour} from '../layout/theme';
 import {styled} from '../layout/typesetter';
 import {value} from '../text/marking';
@@ -21,6 +21,7 @@ import {
   positionColumns,
   positionTitle,
   remark,
+  tableSection,
   written,
 } from './parts';
 
@@ -111,9 +112,9 @@ export const summaryTable = async (
     least: 48,
     alignment: 'end' as const,
   });
-  await flow.heading(say('section.summary'));
-  await table(
+  await tableSection(
     flow,
+    say('section.summary'),
     [
       ...positionColumns(words),
       ...figuresOf(words)

@@ -58,6 +58,7 @@ const describe = ({frame, orientation}: JpegLayout, place: Place) => {
 export const openPicture = async (
   files: Files,
   place: Place,
+  holdsMore?: (path: string) => boolean,
 ): Promise<{picture: Picture; source: PictureSource}> => {
   const {path} = place;
   const fileSize = await files.size(path);
@@ -70,7 +71,7 @@ export const openPicture = async (
   }
 
   const start = readJpeg(head);
-  if (start.reached === 'pixels' && !start.hasMetadata) {
+  if (start.reached === 'pixels' && !start.hasMetadata && !holdsMore?.(path)) {
     const tail = await files.readBytes(path, fileSize - 2, fileSize);
     if (tail[0] === 0xff && tail[1] === 0xd9) {
       return {

@@ -12,12 +12,12 @@ const atOnce = 4;
 /** Opens the logo and every photo that the report prints. */
 export const openPictures = async (
   files: Files,
-  {file, folder, options, logoPath, smallerCopy}: ReportSource,
+  {file, folder, options, logoPath, smallerCopy, holdsMore}: ReportSource,
   pace: Pace,
 ) => {
   const sources = new Map<string, PictureSource>();
   const open = async (place: {path: string; position?: string}) => {
-    const {picture, source} = await openPicture(files, place);
+    const {picture, source} = await openPicture(files, place, holdsMore);
     sources.set(picture.sha256, source);
     return picture;
   };

@@ -66,6 +66,20 @@ test('another layout version prints its content and exits 2', () => {
   });
 });
 
+test('a second picture after the end of a photo stays out of the PDF', () => {
+  mkdirSync(path('photos'));
+  writeFileSync(
+    path('photos/0.jpg'),
+    Buffer.concat([tinyJpeg(0), Buffer.alloc(5000), tinyJpeg(1)]),
+  );
+  report(fullJob({positions: 1, photos: 1}));
+  const pdf = readFileSync(path('r.pdf'));
+  expect([0, 1].map(variant => pdf.includes(tinyJpeg(variant)))).toEqual([
+    true,
+    false,
+  ]);
+});
+
 test('--out harms no input, no folder and, on failure, no earlier file', () => {
   const job = JSON.stringify(fullJob({positions: 2, photos: 2}));
   writeFileSync(path('job.json'), job);
