@@ -21,8 +21,6 @@ const schema = v.object({
   ),
 });
 
-export type ReportJob = v.InferOutput<typeof schema>;
-
 const parseJson = (bytes: Uint8Array): unknown => {
   let text;
   try {

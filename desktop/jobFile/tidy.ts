@@ -13,7 +13,7 @@ import {
 } from './values';
 
 /** What valibot's schemas show of themselves. */
-export interface Shape {
+interface Shape {
   type: string;
   wrapped?: Shape;
   item?: Shape;
