@@ -38,10 +38,12 @@ export const uploadNeed = ({
     viewersMbps: viewersKbps / 1000,
     requiredMbps: (camerasKbps + viewersKbps) / 1000,
   };
-  const measuredMbps = latest(siteReadings)?.upMbps;
-  if (measuredMbps === undefined) {
+  const line = latest(siteReadings);
+  // A test over mobile data did not measure the site's line.
+  if (!line || line.overMobileData) {
     return {...need, verdict: 'notMeasured'};
   }
+  const measuredMbps = line.upMbps;
   const usableMbps = (measuredMbps * usableUploadPct) / 100;
   // The margin is one millibit a second: it only absorbs binary rounding at equality.
   const fits = need.requiredMbps <= usableMbps + 1e-9;

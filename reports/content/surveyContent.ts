@@ -45,13 +45,8 @@ const lineOf = (file: JobFile): SurveyContent['line'] =>
     at: printedTime(reading.at),
   }));
 
-/** A test over mobile data did not measure the site's line, so it earns no verdict. */
 const uploadOf = (file: JobFile): SurveyContent['upload'] => {
-  const need = uploadNeed(
-    latest(file.siteReadings)?.overMobileData
-      ? {...file, siteReadings: []}
-      : file,
-  );
+  const need = uploadNeed(file);
   const {measuredMbps, usableMbps} = need;
   return {
     cameras:

@@ -14,9 +14,7 @@ const at = '2027-01-06T10:00:00+03:00';
 const reading = {sent: 50, answered: 50, latencyMs: 5, jitterMs: 1, at};
 
 test('the upload need is set against the line, and follows the bitrate profile', async () => {
-  const siteReadings = [
-    {id: 's', upMbps: 30, enteredByHand: true, overMobileData: true, at},
-  ];
+  const siteReadings = [{id: 's', upMbps: 30, enteredByHand: true, at}];
   await openJob(
     await launch(),
     buildJob(4, {job: {recordingMethod: 'cloud'}, siteReadings}),
@@ -25,7 +23,6 @@ test('the upload need is set against the line, and follows the bitrate profile',
   expect(fact('Usable (80%)')).toBe('24.0 Mbps');
   see('Pass');
   see('Entered by hand');
-  see('Measured over mobile data');
   see('Surveyed');
 
   await press('Edit');
@@ -33,6 +30,14 @@ test('the upload need is set against the line, and follows the bitrate profile',
   await press('Save');
   expect(fact('Required')).toBe('42.3 Mbps');
   see('Fail');
+});
+
+test('a test over mobile data gives the site’s line no verdict', async () => {
+  const siteReadings = [{id: 's', upMbps: 30, overMobileData: true, at}];
+  await openJob(await launch(), buildJob(0, {siteReadings}));
+  see('Measured over mobile data');
+  see('Not measured');
+  dontSee('Pass');
 });
 
 test('with no line reading there is no verdict, and a range names what it lacks', async () => {
