@@ -1,6 +1,7 @@
 import type {Pace} from '../pace';
 import type {Families} from '../text/family';
 import {wrapText, type Line} from '../text/lines';
+import {remembered} from '../text/remembered';
 import type {Canvas} from './canvas';
 import {leading, type TextStyle} from './theme';
 
@@ -30,11 +31,15 @@ export const heightOf = (lines: readonly SetLine[]) =>
   lines.reduce((sum, {height}) => sum + height, 0);
 
 const smallestSize = 6;
+/** Cells, captions and headings, which are measured before they are set and often repeat. */
+const shortText = 120;
+const keptTexts = 5000;
 
 /** Turns styled text into lines, and draws them. */
 export class Typesetter {
   /** How much text has been set, for progress. */
   characters = 0;
+  private readonly unwrapped = new Map<string, Line[]>();
 
   constructor(
     readonly families: Families,
@@ -121,6 +126,20 @@ export class Typesetter {
 
   private wrap({text, size, bold}: Text, width: number) {
     const family = this.families[bold ? 'bold' : 'regular'];
-    return wrapText(text, family, (1000 * width) / size, this.rightToLeft);
+    const room = (1000 * width) / size;
+    if (text.length <= shortText) {
+      if (this.unwrapped.size > keptTexts) {
+        this.unwrapped.clear();
+      }
+      const lines = remembered(
+        this.unwrapped,
+        (bold ? 'b' : 'r') + text,
+        () => [...wrapText(text, family, Infinity, this.rightToLeft)],
+      );
+      if (lines.every(line => line.width <= room)) {
+        return lines;
+      }
+    }
+    return wrapText(text, family, room, this.rightToLeft);
   }
 }
