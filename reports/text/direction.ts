@@ -24,9 +24,11 @@ const isolated = /[\u2066\u2068][^\u2069]*\u2069/g;
 
 /** Addresses, models, phone numbers and measurements, as people type them in notes. */
 const replaceValues = (text: string, replace: (found: string) => string) =>
-  text.replace(candidate, found =>
-    digit.test(found) && !plainNumber.test(found) ? replace(found) : found,
-  );
+  digit.test(text)
+    ? text.replace(candidate, found =>
+        digit.test(found) && !plainNumber.test(found) ? replace(found) : found,
+      )
+    : text;
 
 /**
  * By the first letter outside any value, unless most of the letters are Arabic:

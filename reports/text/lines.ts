@@ -23,6 +23,7 @@ interface Piece {
 const longestWord = 256;
 const joiners = /[\u200c\u200d]/g;
 const wordsAndSpaces = / +|[^ ]+/g;
+const arabicWordOrGap = /^[ \u0621-\u064a]+$/;
 const goodBreak = /[-_/.,:\u00a0]/;
 
 const widthOf = (pieces: Piece[]) =>
@@ -53,6 +54,15 @@ const piecesOf = (
 ): Piece[] => {
   if (!levels || !arabic) {
     return [shapePiece(text.slice(start, end), latin, 0, true)];
+  }
+  // Nearly every piece of an Arabic note, so it skips the walk below.
+  const whole = text.slice(start, end);
+  if (
+    levels[start] === 1 &&
+    levels[end - 1] === 1 &&
+    arabicWordOrGap.test(whole)
+  ) {
+    return [{shaped: arabic.shape(whole, true), level: 1}];
   }
   const faceAt = (at: number) => {
     const char = text[at];
@@ -148,9 +158,10 @@ function* wrapParagraph(paragraph: Directed, family: Family, width: number) {
       continue;
     }
     let word = token.length <= longestWord ? shape(start, end) : undefined;
-    if (word && used + widthOf(gap) + widthOf(word) <= width) {
+    const reach = word ? used + widthOf(gap) + widthOf(word) : Infinity;
+    if (word && reach <= width) {
       line.push(...gap, ...word);
-      used += widthOf(gap) + widthOf(word);
+      used = reach;
       continue;
     }
     if (line.length > 0) {
