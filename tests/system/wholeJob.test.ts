@@ -132,7 +132,7 @@ const sign = async (app, party) => {
 const issue = async app => {
   await app.tap('handover.reports');
   await app.fill('reports.signer', 'Customer 1');
-  await app.see(/\d\skB/);
+  await app.see(app.say('reports.size', {size: ''}));
   await app.look('reports');
   await app.tap('reports.preview');
   await sign(app, 'customer');
@@ -179,8 +179,9 @@ test.each([
   {locale: 'en', colorScheme: 'light', width: 390, query: ''},
   {locale: 'ar', colorScheme: 'dark', width: 320, query: 'os=ios'},
   {locale: 'ru', colorScheme: 'light', width: 320, query: ''},
-  {locale: 'tr', colorScheme: 'dark', width: 820, query: 'os=ios'},
-  {locale: 'es', colorScheme: 'dark', width: 320, query: ''},
+  {locale: 'tr', colorScheme: 'dark', width: 320, query: 'os=ios'},
+  {locale: 'es', colorScheme: 'light', width: 320, query: ''},
+  {locale: 'ar', colorScheme: 'light', width: 820, query: ''},
 ])(
   'a whole job in $locale, $colorScheme, at $width px',
   async options => {
