@@ -48,6 +48,6 @@ const useLook = themedStyles(colours => ({
     borderBottomWidth: 1,
     borderColor: colours.divider,
   },
-  label: {flex: 2},
-  value: {flex: 3},
+  label: {flex: 2, minWidth: 0},
+  value: {flex: 3, minWidth: 0},
 }));
