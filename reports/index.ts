@@ -14,7 +14,6 @@ import type {
   Work,
 } from './types';
 
-export {printedPhotos} from './content/printedPhotos';
 export {reportIdOf} from './content/reportId';
 export type {Draft} from './draft';
 export {ReportError, type ReportFault} from './reportError';
