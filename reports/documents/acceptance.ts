@@ -17,7 +17,7 @@ import {
   remark,
   tableSection,
   written,
-  type Section,
+  type DrawSection,
 } from './parts';
 import {isTickedByHand, signatureBlock} from './signatures';
 
@@ -32,7 +32,11 @@ const outcomeColours = {
 const outcomeOf = (content: AcceptanceContent) =>
   content.outcome ?? (isTickedByHand(content) ? 'byHand' : 'open');
 
-const summary: Section<AcceptanceContent> = async (flow, words, content) => {
+const summary: DrawSection<AcceptanceContent> = async (
+  flow,
+  words,
+  content,
+) => {
   const {say} = words;
   const {positions, defects, guaranteeStart} = content;
   const outcome = outcomeOf(content);
@@ -75,7 +79,7 @@ const summary: Section<AcceptanceContent> = async (flow, words, content) => {
   );
 };
 
-const defectList: Section<AcceptanceContent> = (
+const defectList: DrawSection<AcceptanceContent> = (
   flow,
   words,
   {defects, positions},
@@ -101,7 +105,7 @@ const defectList: Section<AcceptanceContent> = (
   );
 };
 
-const notes: Section<AcceptanceContent> = (flow, words, {positions}) =>
+const notes: DrawSection<AcceptanceContent> = (flow, words, {positions}) =>
   tableSection(
     flow,
     words.say('section.notes'),
@@ -120,7 +124,11 @@ const notes: Section<AcceptanceContent> = (flow, words, {positions}) =>
       ]),
   );
 
-const photos: Section<AcceptanceContent> = async (flow, words, {positions}) => {
+const photos: DrawSection<AcceptanceContent> = async (
+  flow,
+  words,
+  {positions},
+) => {
   const all = positions.flatMap(position => captioned(words, position));
   if (all.length > 0) {
     await flow.heading(words.say('photos.title'));
@@ -131,7 +139,11 @@ const photos: Section<AcceptanceContent> = async (flow, words, {positions}) => {
 /** People sign on the page that states the record's limits, never on a page alone. */
 const closingHeight = 480;
 
-const closing: Section<AcceptanceContent> = async (flow, words, content) => {
+const closing: DrawSection<AcceptanceContent> = async (
+  flow,
+  words,
+  content,
+) => {
   const {say} = words;
   const {statements} = content;
   const outcome = outcomeOf(content);
@@ -148,7 +160,9 @@ const closing: Section<AcceptanceContent> = async (flow, words, content) => {
   ]);
 };
 
-export const acceptancePages: Section<AcceptanceContent> = async (...page) => {
+export const acceptancePages: DrawSection<AcceptanceContent> = async (
+  ...page
+) => {
   for (const section of [
     summary,
     deviceSections,

@@ -8,7 +8,7 @@ import {styled, type Text} from '../layout/typesetter';
 import {inline, userText, value} from '../text/marking';
 import type {Wording} from '../wording';
 
-export type Section<Content> = (
+export type DrawSection<Content> = (
   flow: Flow,
   words: Wording,
   content: Content,
