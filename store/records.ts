@@ -18,18 +18,12 @@ export const issueReport =
   (jobId: string, draft: Draft, work: Work): Thunk<Promise<string>> =>
   async (dispatch, getState, {platform}) => {
     const details = nextIssue(getState().jobs.open[jobId], platform);
-    const signed = draft.content.type === 'acceptance';
     const fileUri = `records/${reportIdOf(jobId, details)}.pdf`;
     const path = `${jobFolder(platform.files, jobId)}/${fileUri}`;
     const facts = await issueRecord(
       platform,
       draft,
-      {
-        ...details,
-        signing: signed ? details.signing : undefined,
-        path,
-        watermark: true,
-      },
+      {...details, path, watermark: true},
       work,
     );
     try {
@@ -37,7 +31,7 @@ export const issueReport =
         editJob(jobId, file => {
           file.records.push({...facts, fileUri});
           file.reportCounter = details.counter;
-          if (signed) {
+          if (facts.type === 'acceptance') {
             delete file.signing;
           }
         }),
