@@ -3,6 +3,7 @@ import {lastingId} from '../domain/device';
 import type {Device} from '../domain/device';
 import type {Login} from '../platform/keychain';
 import type {RootState, Thunk} from './store';
+import {tidyUp} from './tidyUp';
 
 /** By what a scan alone knows of the device, since the next scan must find it. */
 const loginKey = ({scanner}: RootState, device: Device) =>
@@ -44,6 +45,6 @@ export const dropLogin =
       saved?.username === refused.username &&
       saved.password === refused.password
     ) {
-      await keychain.forget(key).catch(() => {});
+      await tidyUp(keychain.forget(key));
     }
   };

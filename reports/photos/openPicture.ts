@@ -1,4 +1,4 @@
-import {concatBytes} from '@noble/hashes/utils.js';
+import {joinBytes} from '../../domain/bytes';
 import type {ByteRange, Files} from '../../platform/files';
 import type {Picture} from '../content/schema';
 import {hashBytes} from '../hashBytes';
@@ -88,7 +88,7 @@ export const openPicture = async (
   }
   const {ranges} = whole;
   const picture = describe(whole, place);
-  const kept = concatBytes(...ranges.map(range => bytes.subarray(...range)));
+  const kept = joinBytes(ranges.map(range => bytes.subarray(...range)));
   return {
     picture: {...picture, sha256: await hashBytes(files, kept)},
     source: {...place, fileSize, ranges},

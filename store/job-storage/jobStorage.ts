@@ -1,4 +1,5 @@
 import type {Files} from '../../platform/files';
+import {tidyUp} from '../tidyUp';
 import {createJobIndex} from './jobIndex';
 
 export const createJobStorage = (files: Files) => {
@@ -8,7 +9,7 @@ export const createJobStorage = (files: Files) => {
     /** Runs `work` once all that was asked before has ended, so that no two overlap. */
     inTurn<Result>(work: () => Promise<Result>) {
       const result = last.then(work);
-      last = result.catch(() => {});
+      last = tidyUp(result);
       return result;
     },
   };

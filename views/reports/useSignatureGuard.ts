@@ -5,6 +5,7 @@ import {clearSignatures} from '../../store/drafts';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {useJobFile} from '../../store/jobs';
 import {selectPreferencesRead} from '../../store/preferencesSlice';
+import {tidyUp} from '../../store/tidyUp';
 
 const sameOptions = (a: ReportOptions, b?: ReportOptions) =>
   a.language === b?.language &&
@@ -38,7 +39,7 @@ export const useSignatureGuard = (
     if (jobChanged) {
       setCleared(true);
       // If this write fails they stay stored, and issuing still refuses them.
-      dispatch(clearSignatures(jobId)).catch(() => {});
+      void tidyUp(dispatch(clearSignatures(jobId)));
     } else if (signing) {
       setCleared(false);
     }
